@@ -1,0 +1,41 @@
+import { runCommand } from '../src/commands/run-command.ts';
+import { readConfig } from '../src/config.ts';
+import { migrateDatabase } from '../src/db/migrate-database.ts';
+import { users } from '../src/db/schema/accounts.ts';
+import { createDependencies } from '../src/dependencies.ts';
+import { startServer } from '../src/start-server.ts';
+import { seedDemoData } from './demo/seed-demo-data.ts';
+import { findNetworkAddress } from './find-network-address.ts';
+import { createDatabaseIfAbsent, getLocalDatabaseUrl } from './local-database.ts';
+import { LOCAL_ENVIRONMENT } from './local-environment.ts';
+import { loggingPushSender } from './logging-push-sender.ts';
+import { startMailInbox } from './start-mail-inbox.ts';
+
+await runCommand(async () => {
+  const databaseUrl = getLocalDatabaseUrl();
+  const port = Number(process.env.PORT ?? 4000);
+  const [gatewayPort, inboxPort, smtpPort] = [port + 1, port + 2, port + 3];
+  const config = readConfig({
+    ...LOCAL_ENVIRONMENT,
+    DATABASE_URL: databaseUrl,
+    PORT: String(port),
+    PUBLIC_URL: process.env.PUBLIC_URL ?? `http://${findNetworkAddress()}:${port}`,
+    SMTP_URL: `smtp://127.0.0.1:${smtpPort}?ignoreTLS=true`,
+    PAYMENT_GATEWAY_URL: `http://127.0.0.1:${gatewayPort}`,
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+  });
+
+  await createDatabaseIfAbsent(databaseUrl);
+  await migrateDatabase(databaseUrl);
+  await startMailInbox(smtpPort, inboxPort);
+
+  const dependencies = { ...createDependencies(config), pushSender: loggingPushSender };
+  if ((await dependencies.db.$count(users)) === 0) await seedDemoData(dependencies);
+  // Expo serves the preview on port 8081 or, when that is taken, on one of the next.
+  await startServer(dependencies, { allowedOrigins: [/:808\d$/] });
+
+  console.log(`Server   ${config.PUBLIC_URL}`);
+  console.log(`Console  http://localhost:${port}/console`);
+  console.log(`Inbox    http://localhost:${inboxPort}`);
+  process.send?.({ apiUrl: config.PUBLIC_URL });
+});

@@ -1,0 +1,45 @@
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { apiRoutes } from './api-routes.ts';
+import type { Dependencies } from './dependencies.ts';
+import { createNotFoundError } from './errors.ts';
+import { createErrorHandler } from './http/handle-errors.ts';
+import { logRequests } from './http/log-requests.ts';
+import { mountRoutes } from './http/mount-routes.ts';
+import { createWebRouter } from './web/create-web-router.ts';
+
+export interface AppOptions {
+  /** Browser origins that may call the API. The phone app needs none. */
+  allowedOrigins?: (string | RegExp)[];
+}
+
+export function createApp(
+  dependencies: Dependencies,
+  { allowedOrigins }: AppOptions = {},
+): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.config.TRUST_PROXY);
+  app.use(logRequests(dependencies.logger));
+  // Pages set their own Content-Security-Policy; product photos load from other origins.
+  app.use(
+    helmet({ contentSecurityPolicy: false, crossOriginResourcePolicy: { policy: 'cross-origin' } }),
+  );
+  if (allowedOrigins) app.use(cors({ origin: allowedOrigins, exposedHeaders: ['ETag'] }));
+  app.use(compression());
+  app.use((_request, response, next) => {
+    // Responses hold personal data unless their route says otherwise.
+    response.setHeader('Cache-Control', 'no-store');
+    next();
+  });
+
+  mountRoutes(app, dependencies, apiRoutes);
+  app.use(createWebRouter(dependencies));
+
+  app.use(() => {
+    throw createNotFoundError('Route');
+  });
+  app.use(createErrorHandler(dependencies.logger));
+  return app;
+}

@@ -1,0 +1,36 @@
+import { sql } from 'drizzle-orm';
+import { index, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { dateColumn, idColumn, instantColumn } from '../columns.ts';
+import { users } from './accounts.ts';
+import { files } from './files.ts';
+
+export const kycSubmissions = pgTable(
+  'kyc_submissions',
+  {
+    id: idColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    legalName: text().notNull(),
+    birthDate: dateColumn().notNull(),
+    curp: text().notNull(),
+    rfc: text(),
+    idPhotoKey: uuid().references(() => files.id, { onDelete: 'set null' }),
+    selfieKey: uuid().references(() => files.id, { onDelete: 'set null' }),
+    privacyNoticeVersion: text().notNull(),
+    state: text({ enum: ['pending', 'approved', 'rejected'] }).notNull(),
+    rejectReason: text(),
+    submittedAt: instantColumn().notNull(),
+    decidedAt: instantColumn(),
+  },
+  (table) => [
+    index().on(table.userId, table.submittedAt),
+    uniqueIndex('kyc_submissions_approved_curp_unique')
+      .on(table.curp)
+      .where(sql`${table.state} = 'approved'`),
+    uniqueIndex('kyc_submissions_open_user_unique')
+      .on(table.userId)
+      .where(sql`${table.state} <> 'rejected'`),
+  ],
+);
+export type KycSubmission = typeof kycSubmissions.$inferSelect;

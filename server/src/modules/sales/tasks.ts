@@ -1,0 +1,3 @@
+import type { Task } from '../../jobs/define-job.ts';
+
+export const saleTasks: Task[] = [];

@@ -1,0 +1,100 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { runOnce } from 'graphile-worker';
+import { dropDatabase } from '../../dev/local-database.ts';
+import { LOCAL_ENVIRONMENT } from '../../dev/local-environment.ts';
+import { MovableClock } from '../../dev/movable-clock.ts';
+import { readConfig } from '../../src/config.ts';
+import { type AppOptions, createApp } from '../../src/create-app.ts';
+import { migrateDatabase } from '../../src/db/migrate-database.ts';
+import { createDependencies, type Dependencies } from '../../src/dependencies.ts';
+import { createRunnerOptions } from '../../src/jobs/start-job-runner.ts';
+import { tasks } from '../../src/jobs/tasks.ts';
+import { createLogger } from '../../src/logger.ts';
+import { attachRealtimeServer } from '../../src/realtime/attach-realtime-server.ts';
+import { createTestDatabase, deleteAllRows } from './test-database.ts';
+import { startTestInbox } from './test-inbox.ts';
+
+/** Monday 11 January 2027, 09:41 in Cancún. */
+export const TEST_START_TIME = new Date('2027-01-11T14:41:00Z');
+
+/** The real app on its own database, with a movable clock. Jobs run only when a test asks. */
+export async function startTestServer(options?: AppOptions) {
+  const databaseUrl = await createTestDatabase();
+  await migrateDatabase(databaseUrl);
+  const inbox = await startTestInbox();
+  const httpServer = createServer();
+  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
+  const { port } = httpServer.address() as AddressInfo;
+  const url = `http://127.0.0.1:${port}`;
+
+  const config = readConfig({
+    ...LOCAL_ENVIRONMENT,
+    DATABASE_URL: databaseUrl,
+    PORT: String(port),
+    PUBLIC_URL: url,
+    SMTP_URL: inbox.url,
+    PAYMENT_GATEWAY_URL: url,
+  });
+  const logLines: string[] = [];
+  const logger = createLogger('info', {
+    write(line) {
+      logLines.push(line);
+      if (JSON.parse(line).msg === 'Request failed') console.error(line);
+    },
+  });
+  const clock = new MovableClock(TEST_START_TIME);
+  const pushes: { userId: string; title: string; body: string }[] = [];
+  const dependencies: Dependencies = {
+    ...createDependencies(config, logger),
+    clock,
+    pushSender: {
+      async send(userId, title, body) {
+        pushes.push({ userId, title, body });
+      },
+    },
+  };
+  const { db, pool, eventListener } = dependencies;
+  await eventListener.start();
+  httpServer.on('request', createApp(dependencies, options));
+  const realtimeServer = attachRealtimeServer(httpServer, dependencies);
+
+  return {
+    url,
+    dependencies,
+    db,
+    clock,
+    inbox,
+    pushes,
+    logLines,
+    /** Runs every queued job once, including those that wait for a retry. */
+    async runJobs() {
+      await pool.query('update graphile_worker._private_jobs set run_at = now()');
+      await runOnce(createRunnerOptions(dependencies));
+    },
+    async runScheduledTask(name: string) {
+      const task = tasks.find((candidate) => candidate.name === name);
+      if (!task) throw new Error(`Unknown task name ${name}`);
+      await task.run(dependencies, {});
+    },
+    async reset() {
+      await deleteAllRows(pool);
+      clock.setTime(TEST_START_TIME);
+      inbox.reset();
+      pushes.length = 0;
+      logLines.length = 0;
+      // Empties this process's caches and closes the previous test's sockets.
+      eventListener.emit('reconnect');
+    },
+    async stop() {
+      realtimeServer.close();
+      httpServer.close();
+      httpServer.closeAllConnections();
+      await Promise.all([inbox.stop(), eventListener.stop(), pool.end()]);
+      await dropDatabase(databaseUrl);
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
