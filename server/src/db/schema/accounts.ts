@@ -4,26 +4,30 @@ import { LOCALES } from '../../domain/locale.ts';
 import { KYC_STATES, PARTNER_TYPES } from '../../domain/partner.ts';
 import { idColumn, instantColumn } from '../columns.ts';
 
-export const users = pgTable('users', {
-  id: idColumn(),
-  authSubject: text()
-    .notNull()
-    .default(sql`gen_random_uuid()::text`),
-  email: text().notNull().unique(),
-  /** Empty until the partner completes onboarding. */
-  name: text().notNull().default(''),
-  role: text({ enum: ['partner'] })
-    .notNull()
-    .default('partner'),
-  kycState: text({ enum: KYC_STATES }).notNull().default('none'),
-  kycRejectReason: text(),
-  partnerType: text({ enum: PARTNER_TYPES }),
-  zone: text(),
-  locale: text({ enum: LOCALES }).notNull().default('es'),
-  suspendedAt: instantColumn(),
-  deletedAt: instantColumn(),
-  createdAt: instantColumn().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    authSubject: text()
+      .notNull()
+      .default(sql`gen_random_uuid()::text`),
+    email: text().notNull().unique(),
+    /** Empty until the partner completes onboarding. */
+    name: text().notNull().default(''),
+    role: text({ enum: ['partner'] })
+      .notNull()
+      .default('partner'),
+    kycState: text({ enum: KYC_STATES }).notNull().default('none'),
+    kycRejectReason: text(),
+    partnerType: text({ enum: PARTNER_TYPES }),
+    zone: text(),
+    locale: text({ enum: LOCALES }).notNull().default('es'),
+    suspendedAt: instantColumn(),
+    deletedAt: instantColumn(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.createdAt, table.id)],
+);
 export type User = typeof users.$inferSelect;
 
 /** One row per signed-in device. */

@@ -4,6 +4,8 @@ import { dateColumn, idColumn, instantColumn } from '../columns.ts';
 import { users } from './accounts.ts';
 import { files } from './files.ts';
 
+export const KYC_SUBMISSION_STATES = ['pending', 'approved', 'rejected'] as const;
+
 export const kycSubmissions = pgTable(
   'kyc_submissions',
   {
@@ -18,13 +20,14 @@ export const kycSubmissions = pgTable(
     idPhotoKey: uuid().references(() => files.id, { onDelete: 'set null' }),
     selfieKey: uuid().references(() => files.id, { onDelete: 'set null' }),
     privacyNoticeVersion: text().notNull(),
-    state: text({ enum: ['pending', 'approved', 'rejected'] }).notNull(),
+    state: text({ enum: KYC_SUBMISSION_STATES }).notNull(),
     rejectReason: text(),
     submittedAt: instantColumn().notNull(),
     decidedAt: instantColumn(),
   },
   (table) => [
     index().on(table.userId, table.submittedAt),
+    index().on(table.state, table.submittedAt, table.id),
     uniqueIndex('kyc_submissions_approved_curp_unique')
       .on(table.curp)
       .where(sql`${table.state} = 'approved'`),
