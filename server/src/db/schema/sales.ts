@@ -35,13 +35,18 @@ export const sales = pgTable(
     flightNumber: text(),
     pickupLocation: text(),
     notes: text(),
+    /** Built by `buildSaleSearchText`. */
+    searchText: text().notNull(),
     priceAdultMxn: integer().notNull(),
     priceChildMxn: integer().notNull(),
     totalMxn: integer().notNull(),
     commissionMxn: integer().notNull(),
     state: text({ enum: SALE_STATES }).notNull(),
     paymentIntentId: text().unique(),
+    /** When reconciliation next reads the intent; null without an intent or once it is final. */
+    intentSyncDueAt: instantColumn(),
     expiresAt: instantColumn().notNull(),
+    expiryWarnedAt: instantColumn(),
     paidAt: instantColumn(),
     checkedInAt: instantColumn(),
     createdAt: instantColumn().notNull(),
@@ -52,7 +57,17 @@ export const sales = pgTable(
     index()
       .on(table.teamId, table.createdAt, table.id)
       .where(sql`${table.teamId} is not null`),
+    index().on(table.sellerId, table.state, table.createdAt, table.id),
+    index()
+      .on(table.teamId, table.state, table.createdAt, table.id)
+      .where(sql`${table.teamId} is not null`),
+    index().on(table.createdAt, table.id),
+    index().on(table.state, table.createdAt, table.id),
+    index().on(table.date, table.state),
     index().on(table.productId, table.date, table.slot),
+    index()
+      .on(table.intentSyncDueAt)
+      .where(sql`${table.intentSyncDueAt} is not null`),
     index()
       .on(table.leadId)
       .where(sql`${table.leadId} is not null`),
@@ -86,13 +101,55 @@ export const saleEvents = pgTable(
   (table) => [index().on(table.saleId)],
 );
 
-export const vouchers = pgTable('vouchers', {
-  id: idColumn(),
-  saleId: uuid()
-    .notNull()
-    .unique()
-    .references(() => sales.id),
-  qrPayload: text().notNull().unique(),
-  deliveryState: text({ enum: ['pending', 'sent', 'failed'] }).notNull(),
-  sentAt: instantColumn(),
-});
+export const VOUCHER_DELIVERY_STATES = ['pending', 'sent', 'failed'] as const;
+
+/** A voucher admits its customer only while the sale is `paid`. */
+export const vouchers = pgTable(
+  'vouchers',
+  {
+    id: idColumn(),
+    saleId: uuid()
+      .notNull()
+      .unique()
+      .references(() => sales.id),
+    qrPayload: text().notNull().unique(),
+    deliveryState: text({ enum: VOUCHER_DELIVERY_STATES }).notNull(),
+    /** Grows with each resend, so that an older attempt cannot report on a newer one. */
+    deliveryNumber: integer().notNull().default(1),
+    queuedAt: instantColumn().notNull(),
+    sentAt: instantColumn(),
+  },
+  (table) => [
+    index()
+      .on(table.deliveryState, table.queuedAt)
+      .where(sql`${table.deliveryState} <> 'sent'`),
+  ],
+);
+export type Voucher = typeof vouchers.$inferSelect;
+
+const REFUND_CAUSES = ['operator', 'late_capture', 'capture_mismatch', 'gateway'] as const;
+export type RefundCause = (typeof REFUND_CAUSES)[number];
+
+/** A refund decision. It is final: a sale with this row never becomes `paid`. */
+export const refunds = pgTable(
+  'refunds',
+  {
+    saleId: uuid()
+      .primaryKey()
+      .references(() => sales.id),
+    cause: text({ enum: REFUND_CAUSES }).notNull(),
+    /** The operator's words. */
+    reason: text(),
+    amountMxn: integer().notNull(),
+    decidedAt: instantColumn().notNull(),
+    /** Null until the gateway reports the intent as refunded. */
+    completedAt: instantColumn(),
+    failureCount: integer().notNull().default(0),
+  },
+  (table) => [
+    index()
+      .on(table.decidedAt)
+      .where(sql`${table.completedAt} is null`),
+  ],
+);
+export type Refund = typeof refunds.$inferSelect;
