@@ -1,5 +1,16 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigserial,
+  check,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { INVITATION_STATES, type SplitChange, TEAM_CHANGE_TYPES } from '../../domain/team.ts';
 import { idColumn, instantColumn } from '../columns.ts';
 import { users } from './accounts.ts';
 
@@ -13,6 +24,12 @@ export const teams = pgTable('teams', {
   /** A dissolved team keeps its row because its sales refer to it. */
   dissolvedAt: instantColumn(),
 });
+export type Team = typeof teams.$inferSelect;
+
+const teamIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => teams.id);
 
 /** Active members, the owner included. The primary key allows one team per partner. */
 export const teamMembers = pgTable(
@@ -21,9 +38,7 @@ export const teamMembers = pgTable(
     userId: uuid()
       .primaryKey()
       .references(() => users.id),
-    teamId: uuid()
-      .notNull()
-      .references(() => teams.id),
+    teamId: teamIdColumn(),
     splitPercent: integer().notNull(),
     joinedAt: instantColumn().notNull(),
   },
@@ -31,4 +46,46 @@ export const teamMembers = pgTable(
     index().on(table.teamId),
     check('team_members_split_percent_check', sql`${table.splitPercent} between 0 and 100`),
   ],
+);
+
+/** Addressed to an email, because the invitee may not have an account yet. */
+export const teamInvitations = pgTable(
+  'team_invitations',
+  {
+    id: idColumn(),
+    teamId: teamIdColumn(),
+    email: text().notNull(),
+    splitPercent: integer().notNull(),
+    state: text({ enum: INVITATION_STATES }).notNull(),
+    createdAt: instantColumn().notNull(),
+    /** When `state` stopped being `invited`. */
+    closedAt: instantColumn(),
+  },
+  (table) => [
+    unique().on(table.teamId, table.email),
+    index().on(table.email),
+    check('team_invitations_split_percent_check', sql`${table.splitPercent} between 0 and 100`),
+  ],
+);
+export type TeamInvitation = typeof teamInvitations.$inferSelect;
+
+/** A team's history. It holds ids instead of names, so that deleting an account erases the name. */
+export const teamChanges = pgTable(
+  'team_changes',
+  {
+    id: bigserial({ mode: 'number' }).primaryKey(),
+    teamId: teamIdColumn(),
+    type: text({ enum: TEAM_CHANGE_TYPES }).notNull(),
+    actorId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** The removed member or the new owner; otherwise the actor. */
+    subjectId: uuid()
+      .notNull()
+      .references(() => users.id),
+    teamName: text().notNull(),
+    splitChanges: jsonb().$type<SplitChange[]>().notNull(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.teamId, table.id)],
 );
