@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from '../columns.ts';
 import { operators } from './operators.ts';
@@ -14,5 +15,13 @@ export const auditEntries = pgTable(
     details: jsonb().$type<Record<string, unknown>>().notNull().default({}),
     createdAt: instantColumn().notNull(),
   },
-  (table) => [index().on(table.createdAt, table.id), index().on(table.entityId)],
+  (table) => [
+    index().on(table.createdAt, table.id),
+    index().on(table.entityId),
+    index('audit_entries_entity_type_index').on(
+      sql`split_part(${table.action}, '.', 1)`,
+      table.createdAt,
+      table.id,
+    ),
+  ],
 );
