@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { products } from '../../db/schema/catalog.ts';
+import type { Operator } from '../../db/schema/operators.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { commitProductChange } from './change-product.ts';
+import { getOperatorProduct } from './get-product.ts';
+import type { NewProduct } from './operator-schemas.ts';
+import { resolveZone } from './resolve-zone.ts';
+import { validateProduct } from './validate-product.ts';
+
+export async function createProduct(
+  dependencies: Dependencies,
+  operator: Pick<Operator, 'id'>,
+  product: NewProduct,
+) {
+  validateProduct(product);
+  const productId = randomUUID();
+  await commitProductChange(
+    dependencies,
+    { operator, productId, action: 'product.create' },
+    async (tx, now) => {
+      // Adopt an existing zone's spelling, so that `cancun` does not appear beside `Cancún`.
+      const zones = await tx.selectDistinct({ zone: products.zone }).from(products);
+      const zone = resolveZone(
+        zones.map((row) => row.zone),
+        product.zone,
+      );
+      await tx
+        .insert(products)
+        .values({ ...product, id: productId, zone, createdAt: now, updatedAt: now });
+    },
+  );
+  return getOperatorProduct(dependencies, productId);
+}
