@@ -1,13 +1,22 @@
 import { z } from 'zod';
+import { GETTING_STARTED_ACTIONS } from '../../domain/getting-started.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { emailSchema } from '../../http/field-schemas.ts';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.ts';
+import { getGettingStarted } from './get-getting-started.ts';
 import { getMe } from './get-me.ts';
 import { reauthenticateSession } from './reauthenticate.ts';
+import { recordGettingStartedAction } from './record-getting-started-action.ts';
 import { refreshSession } from './refresh-session.ts';
 import { requestCode } from './request-code.ts';
 import { revokeSessions } from './revoke-sessions.ts';
-import { codeSchema, tokensSchema, userChangesSchema, userSchema } from './schemas.ts';
+import {
+  codeSchema,
+  gettingStartedSchema,
+  tokensSchema,
+  userChangesSchema,
+  userSchema,
+} from './schemas.ts';
 import { signIn } from './sign-in.ts';
 import { updateMe } from './update-me.ts';
 
@@ -92,5 +101,23 @@ export const accountRoutes = [
     body: userChangesSchema,
     response: userSchema,
     handle: ({ dependencies, partner, body }) => updateMe(dependencies.db, partner, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/getting-started',
+    summary: "The first steps for the partner's type, and which are complete",
+    access: 'partner',
+    response: gettingStartedSchema,
+    handle: ({ dependencies, partner }) => getGettingStarted(dependencies.db, partner),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/getting-started/actions',
+    summary: 'Record a step that only the app can observe, or dismiss the steps',
+    access: 'partner',
+    body: z.object({ action: z.enum(GETTING_STARTED_ACTIONS) }),
+    response: gettingStartedSchema,
+    handle: ({ dependencies, partner, body }) =>
+      recordGettingStartedAction(dependencies.db, partner, body.action),
   }),
 ];

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { GETTING_STARTED_STEPS } from '../../domain/getting-started.ts';
 import { KYC_STATES, PARTNER_TYPES } from '../../domain/partner.ts';
 import { normalizeIdentifier } from '../../domain/text.ts';
 import {
@@ -38,11 +39,20 @@ export const userSchema = z
   })
   .meta({ id: 'User' });
 
+export const zoneSchema = createLineSchema(60);
+
 export const userChangesSchema = z
   .object({
     name: nameSchema,
     partnerType: z.enum(PARTNER_TYPES),
-    zone: createLineSchema(60),
+    zone: zoneSchema,
     locale: localeSchema,
   })
   .partial();
+
+export const gettingStartedSchema = z
+  .object({
+    isDismissed: z.boolean(),
+    steps: z.array(z.object({ name: z.enum(GETTING_STARTED_STEPS), isComplete: z.boolean() })),
+  })
+  .meta({ id: 'GettingStarted' });
