@@ -1,3 +1,6 @@
-import type { Task } from '../../jobs/define-job.ts';
+import { defineScheduledTask } from '../../jobs/define-job.ts';
+import { sendFollowUpReminders } from './send-follow-up-reminders.ts';
 
-export const leadTasks: Task[] = [];
+export const leadTasks = [
+  defineScheduledTask('send_follow_up_reminders', '* * * * *', sendFollowUpReminders),
+];

@@ -1,0 +1,60 @@
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { leads } from '../../db/schema/leads.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { toCancunDate } from '../../domain/calendar.ts';
+import { idSchema, instantInputSchema } from '../../http/field-schemas.ts';
+import { decodeCursor, toPage } from '../../http/pagination.ts';
+import { isOpen, matchLeadFilter, matchLeadSearch } from './lead-filters.ts';
+import { selectPriority, toUrgency } from './lead-urgency.ts';
+import type { LeadListQuery } from './schemas.ts';
+
+/** The first page's time, then the last row's sort key. */
+const cursorSchema = z.tuple([
+  instantInputSchema,
+  z.int32(),
+  z.int32(),
+  instantInputSchema,
+  idSchema,
+]);
+
+/** Orders by urgency, then open leads by how near their arrival is, then the latest first. */
+export async function listLeads(
+  { db, clock }: Dependencies,
+  partnerId: string,
+  { state, q, limit, cursor }: LeadListQuery,
+) {
+  // Urgency depends on the time, so later pages reuse the first page's: no lead is skipped or repeated.
+  const [referenceTime, ...lastSortKey] = cursor
+    ? decodeCursor(cursor, cursorSchema)
+    : ([clock.getTime()] as const);
+  const today = toCancunDate(referenceTime);
+  const priority = selectPriority(referenceTime);
+  const proximity = sql<number>`case when ${isOpen} then -abs(${leads.arrivalDate} - ${today}::date) else 0 end`;
+  const sortKey = [
+    priority,
+    proximity,
+    sql`coalesce(${leads.closedAt}, ${leads.assignedAt})`,
+    leads.id,
+  ];
+
+  const rows = await db
+    .select({ ...getTableColumns(leads), priority, proximity })
+    .from(leads)
+    .where(
+      and(
+        eq(leads.assignedTo, partnerId),
+        matchLeadFilter(state),
+        matchLeadSearch(q),
+        cursor ? sql`${sortKey} < ${lastSortKey}` : undefined,
+      ),
+    )
+    .orderBy(...sortKey.map(desc))
+    .limit(limit + 1);
+
+  return toPage(
+    rows.map((row) => ({ ...row, urgency: toUrgency(row.priority) })),
+    limit,
+    (row) => [referenceTime, row.priority, row.proximity, row.closedAt ?? row.assignedAt, row.id],
+  );
+}
