@@ -5,6 +5,8 @@ import { users } from '../src/db/schema/accounts.ts';
 import { createDependencies } from '../src/dependencies.ts';
 import { startServer } from '../src/start-server.ts';
 import { seedDemoData } from './demo/seed-demo-data.ts';
+import { createDatabaseIntentStore } from './fake-gateway/database-intent-store.ts';
+import { startFakeGateway } from './fake-gateway/start-fake-gateway.ts';
 import { findNetworkAddress } from './find-network-address.ts';
 import { createDatabaseIfAbsent, getLocalDatabaseUrl } from './local-database.ts';
 import { LOCAL_ENVIRONMENT } from './local-environment.ts';
@@ -30,7 +32,15 @@ await runCommand(async () => {
   await startMailInbox(smtpPort, inboxPort);
 
   const dependencies = { ...createDependencies(config), pushSender: loggingPushSender };
-  if ((await dependencies.db.$count(users)) === 0) await seedDemoData(dependencies);
+  const gateway = await startFakeGateway({
+    clock: dependencies.clock,
+    secret: config.PAYMENT_GATEWAY_SECRET,
+    callbackUrl: `http://127.0.0.1:${port}/webhooks/payment`,
+    port: gatewayPort,
+    publicHostname: new URL(config.PUBLIC_URL).hostname,
+    store: createDatabaseIntentStore(dependencies.pool),
+  });
+  if ((await dependencies.db.$count(users)) === 0) await seedDemoData(dependencies, gateway);
   // Expo serves the preview on port 8081 or, when that is taken, on one of the next.
   await startServer(dependencies, { allowedOrigins: [/:808\d$/] });
 

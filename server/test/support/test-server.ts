@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { runOnce } from 'graphile-worker';
+import { startFakeGateway } from '../../dev/fake-gateway/start-fake-gateway.ts';
 import { dropDatabase } from '../../dev/local-database.ts';
 import { LOCAL_ENVIRONMENT } from '../../dev/local-environment.ts';
 import { MovableClock } from '../../dev/movable-clock.ts';
@@ -28,6 +29,12 @@ export async function startTestServer(options?: AppOptions) {
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
   const { port } = httpServer.address() as AddressInfo;
   const url = `http://127.0.0.1:${port}`;
+  const clock = new MovableClock(TEST_START_TIME);
+  const gateway = await startFakeGateway({
+    clock,
+    secret: LOCAL_ENVIRONMENT.PAYMENT_GATEWAY_SECRET,
+    callbackUrl: `${url}/webhooks/payment`,
+  });
 
   const config = readConfig({
     ...LOCAL_ENVIRONMENT,
@@ -35,7 +42,7 @@ export async function startTestServer(options?: AppOptions) {
     PORT: String(port),
     PUBLIC_URL: url,
     SMTP_URL: inbox.url,
-    PAYMENT_GATEWAY_URL: url,
+    PAYMENT_GATEWAY_URL: gateway.url,
   });
   const logLines: string[] = [];
   const logger = createLogger('info', {
@@ -44,7 +51,6 @@ export async function startTestServer(options?: AppOptions) {
       if (JSON.parse(line).msg === 'Request failed') console.error(line);
     },
   });
-  const clock = new MovableClock(TEST_START_TIME);
   const pushes: { userId: string; title: string; body: string }[] = [];
   const dependencies: Dependencies = {
     ...createDependencies(config, logger),
@@ -66,12 +72,14 @@ export async function startTestServer(options?: AppOptions) {
     db,
     clock,
     inbox,
+    gateway,
     pushes,
     logLines,
     /** Runs every queued job once, including those that wait for a retry. */
     async runJobs() {
       await pool.query('update graphile_worker._private_jobs set run_at = now()');
       await runOnce(createRunnerOptions(dependencies));
+      await gateway.callbacks.waitUntilIdle();
     },
     async runScheduledTask(name: string) {
       const task = tasks.find((candidate) => candidate.name === name);
@@ -79,6 +87,7 @@ export async function startTestServer(options?: AppOptions) {
       await task.run(dependencies, {});
     },
     async reset() {
+      await gateway.reset();
       await deleteAllRows(pool);
       clock.setTime(TEST_START_TIME);
       inbox.reset();
@@ -88,6 +97,7 @@ export async function startTestServer(options?: AppOptions) {
       eventListener.emit('reconnect');
     },
     async stop() {
+      await gateway.stop();
       realtimeServer.close();
       httpServer.close();
       httpServer.closeAllConnections();

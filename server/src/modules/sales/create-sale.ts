@@ -1,0 +1,120 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Database } from '../../db/connection.ts';
+import { isConstraintViolation, memoizeByKey } from '../../db/query-helpers.ts';
+import type { User } from '../../db/schema/accounts.ts';
+import { type Product, products } from '../../db/schema/catalog.ts';
+import { sales } from '../../db/schema/sales.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import type { Locale } from '../../domain/locale.ts';
+import { ApiError, createConflictError, createValidationError } from '../../errors.ts';
+import { hashToken } from '../../tokens.ts';
+import { findCoverPhotos } from '../catalog/product-photos.ts';
+import { getSale } from './get-sale.ts';
+import { insertSale } from './insert-sale.ts';
+import { type SaleDetail, toSaleDetail } from './sale-views.ts';
+import type { NewSale } from './schemas.ts';
+
+interface SaleRequest {
+  seller: User;
+  input: NewSale;
+  idempotencyKey: string;
+  /** The language of the result's product text. */
+  locale: Locale;
+}
+
+const getProductQuery = memoizeByKey((db: Database) =>
+  db
+    .select()
+    .from(products)
+    .where(eq(products.id, sql.placeholder('productId')))
+    .prepare('find_product_for_sale'),
+);
+
+function assertCanSell(seller: User): void {
+  if (seller.suspendedAt) {
+    throw new ApiError(403, 'account_suspended', 'A suspended partner cannot sell');
+  }
+  if (seller.kycState !== 'approved') {
+    throw new ApiError(403, 'kyc_required', 'Selling requires kycState approved');
+  }
+}
+
+async function readSellableProduct(db: Database, input: NewSale): Promise<Product> {
+  const [product] = await getProductQuery(db).execute({ productId: input.productId });
+  if (!product?.active) {
+    throw createValidationError({
+      path: 'productId',
+      code: 'product_unavailable',
+      message: 'must be an active product',
+    });
+  }
+  if (input.flightNumber && product.category !== 'transfer') {
+    throw createValidationError({
+      path: 'flightNumber',
+      code: 'transfers_only',
+      message: `is allowed only for category transfer, received ${product.category}`,
+    });
+  }
+  return product;
+}
+
+/** `input` is normalized and its keys follow the schema's order, so equal requests hash equally. */
+const hashRequest = (input: NewSale) => hashToken(JSON.stringify(input));
+
+async function createNewSale(
+  dependencies: Dependencies,
+  request: SaleRequest,
+): Promise<SaleDetail> {
+  const { db, clock, config } = dependencies;
+  const { seller, input, idempotencyKey, locale } = request;
+  assertCanSell(seller);
+  const product = await readSellableProduct(db, input);
+  const coverPhotos = await findCoverPhotos(dependencies, [product.id]);
+  const now = clock.getTime();
+  const requestHash = hashRequest(input);
+  const { sale, share } = await db.transaction((tx) =>
+    insertSale(tx, { seller, product, input, idempotencyKey, requestHash, now }),
+  );
+
+  return toSaleDetail(
+    { sale, product, share, sellerName: seller.name, canReadCustomer: true },
+    { config, readerId: seller.id, locale, now, coverPhotos },
+    {
+      voucher: null,
+      timeline: [{ type: 'created', createdAt: now }],
+      commissionStatus: { status: 'awaiting_payment', payoutId: null, payDate: null },
+      missingCheckInReportedAt: null,
+    },
+  );
+}
+
+async function findRepeatedSale(dependencies: Dependencies, request: SaleRequest) {
+  const { seller, input, idempotencyKey, locale } = request;
+  const [sale] = await dependencies.db
+    .select({ id: sales.id, requestHash: sales.requestHash })
+    .from(sales)
+    .where(sql`(${sales.sellerId}, ${sales.idempotencyKey}) = (${seller.id}, ${idempotencyKey})`);
+  if (!sale) return undefined;
+  if (sale.requestHash !== hashRequest(input)) {
+    const message = 'Idempotency-Key was already used with another body';
+    throw createConflictError('idempotency_key_reused', message, { saleId: sale.id });
+  }
+  return getSale(dependencies, { readerId: seller.id, saleId: sale.id, locale });
+}
+
+/** Creates an unpaid sale, or returns the one that `idempotencyKey` already created. */
+export async function createSale(
+  dependencies: Dependencies,
+  request: SaleRequest,
+): Promise<SaleDetail> {
+  try {
+    return await createNewSale(dependencies, request);
+  } catch (error) {
+    if (isConstraintViolation(error, 'sales_code_unique')) return createSale(dependencies, request);
+    // A repeated request always fails: on the key's unique constraint or, earlier, because its
+    // first attempt took the last seats or the price has changed since.
+    const repeatedSale = await findRepeatedSale(dependencies, request);
+    if (repeatedSale) return repeatedSale;
+    throw error;
+  }
+}

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import type { Database } from '../../db/connection.ts';
+import { getOnlyRow } from '../../db/query-helpers.ts';
+import type { User } from '../../db/schema/accounts.ts';
+import type { Product } from '../../db/schema/catalog.ts';
+import { type Sale, saleEvents, sales } from '../../db/schema/sales.ts';
+import { DAY_MS, toInstant } from '../../domain/calendar.ts';
+import { calculateCommission, calculateTotal } from '../../domain/commission.ts';
+import { type Share, splitCommission } from '../../domain/split.ts';
+import { createConflictError } from '../../errors.ts';
+import { generateToken } from '../../tokens.ts';
+import { reserveSeats } from '../catalog/reserve-seats.ts';
+import { linkSaleToLead } from '../leads/link-sale.ts';
+import { createShares } from '../payouts/create-shares.ts';
+import { lockSplit } from '../teams/lock-split.ts';
+import { generateBookingCode } from './booking-code.ts';
+import { publishSaleUpdate } from './notify-sale.ts';
+import { buildSaleSearchText } from './sale-filters.ts';
+import type { NewSale } from './schemas.ts';
+
+const LINK_LIFETIME_MS = DAY_MS;
+
+interface SaleDraft {
+  seller: User;
+  product: Product;
+  input: NewSale;
+  idempotencyKey: string;
+  requestHash: string;
+  now: Date;
+}
+
+function buildSale(draft: SaleDraft, teamId: string | null): Sale {
+  const { seller, product, input, idempotencyKey, requestHash, now } = draft;
+  const { expectedTotalMxn, expectedShareMxn, ...fields } = input;
+  const code = generateBookingCode();
+  const slotStartMs = toInstant(input.date, input.slot).getTime();
+  return {
+    ...fields,
+    id: randomUUID(),
+    code,
+    linkToken: generateToken(),
+    sellerId: seller.id,
+    teamId,
+    leadId: input.leadId ?? null,
+    idempotencyKey,
+    requestHash,
+    customerLocale: input.customerLocale ?? seller.locale,
+    flightNumber: input.flightNumber ?? null,
+    pickupLocation: input.pickupLocation ?? null,
+    notes: input.notes ?? null,
+    searchText: buildSaleSearchText({ ...input, code }),
+    priceAdultMxn: product.priceAdultMxn,
+    priceChildMxn: product.priceChildMxn,
+    totalMxn: calculateTotal(product, input),
+    commissionMxn: calculateCommission(product, input),
+    state: 'awaiting_payment',
+    paymentIntentId: null,
+    intentSyncDueAt: null,
+    expiresAt: new Date(Math.min(now.getTime() + LINK_LIFETIME_MS, slotStartMs)),
+    expiryWarnedAt: null,
+    paidAt: null,
+    checkedInAt: null,
+    createdAt: now,
+  };
+}
+
+function assertExpectedAmounts(input: NewSale, sale: Sale, share: Share): void {
+  const { totalMxn, commissionMxn, priceAdultMxn, priceChildMxn } = sale;
+  const { expectedTotalMxn = totalMxn, expectedShareMxn = share.amountMxn } = input;
+  if (expectedTotalMxn === totalMxn && expectedShareMxn === share.amountMxn) return;
+  throw createConflictError(
+    'price_changed',
+    `totalMxn is now ${totalMxn} and shareMxn ${share.amountMxn}`,
+    {
+      totalMxn,
+      commissionMxn,
+      shareMxn: share.amountMxn,
+      sharePercent: share.percent,
+      priceAdultMxn,
+      priceChildMxn,
+    },
+  );
+}
+
+/** Reserves the seats and stores the sale with frozen amounts. Returns the seller's share with it. */
+export async function insertSale(tx: Database, draft: SaleDraft) {
+  const { seller, product, input, now } = draft;
+  const { teamId, splits } = await lockSplit(tx, seller.id);
+  await reserveSeats(tx, { product, date: input.date, slot: input.slot, party: input, now });
+
+  const sale = buildSale(draft, teamId);
+  const shares = splitCommission(sale.commissionMxn, splits, seller.id);
+  const share = getOnlyRow(shares.filter(({ userId }) => userId === seller.id));
+  assertExpectedAmounts(input, sale, share);
+
+  if (sale.leadId) {
+    await linkSaleToLead(tx, { leadId: sale.leadId, sellerId: seller.id, saleId: sale.id, now });
+  }
+  await tx.insert(sales).values(sale);
+  await tx.insert(saleEvents).values({ saleId: sale.id, type: 'created', createdAt: now });
+  await createShares(tx, sale.id, shares);
+  // A solo seller learns of the sale from the response; NOTIFY would serialize the commits.
+  if (shares.length > 1) await publishSaleUpdate(tx, sale.id);
+  return { sale, share };
+}
