@@ -1,6 +1,7 @@
 import { accountTasks } from '../modules/accounts/tasks.ts';
 import { leadTasks } from '../modules/leads/tasks.ts';
 import { notificationTasks } from '../modules/notifications/tasks.ts';
+import { operatorTasks } from '../modules/operators/tasks.ts';
 import { payoutProfileTasks } from '../modules/payout-profiles/tasks.ts';
 import { payoutTasks } from '../modules/payouts/tasks.ts';
 import { saleTasks } from '../modules/sales/tasks.ts';
@@ -11,6 +12,7 @@ export const tasks: Task[] = [
   ...accountTasks,
   ...leadTasks,
   ...notificationTasks,
+  ...operatorTasks,
   ...payoutProfileTasks,
   ...payoutTasks,
   ...saleTasks,

@@ -1,3 +1,28 @@
-import type { Route } from '../../http/define-route.ts';
+import { z } from 'zod';
+import { defineRoute } from '../../http/define-route.ts';
+import { createPageSchema } from '../../http/pagination.ts';
+import { auditQuerySchema, listAuditEntries } from './list-audit-entries.ts';
 
-export const auditOperatorRoutes: Route[] = [];
+const auditEntrySchema = z
+  .object({
+    id: z.string(),
+    operatorId: z.string().nullable(),
+    operatorEmail: z.string().nullable(),
+    action: z.string(),
+    entityId: z.string(),
+    details: z.record(z.string(), z.unknown()),
+    createdAt: z.date(),
+  })
+  .meta({ id: 'AuditEntry' });
+
+export const auditOperatorRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/operator/audit-entries',
+    summary: 'The audit log, newest first',
+    access: 'admin',
+    query: auditQuerySchema,
+    response: createPageSchema(auditEntrySchema),
+    handle: ({ dependencies, query }) => listAuditEntries(dependencies.db, query),
+  }),
+];

@@ -1,0 +1,130 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Database } from '../../db/connection.ts';
+import { closedSlots, products } from '../../db/schema/catalog.ts';
+import type { Operator } from '../../db/schema/operators.ts';
+import { type Sale, sales } from '../../db/schema/sales.ts';
+import type { Dependencies } from '../../dependencies.ts';
+import { createNotFoundError, createValidationError } from '../../errors.ts';
+import { checkInText } from '../../i18n/check-in.ts';
+import { publishEvents } from '../../realtime/publish-events.ts';
+import { recordAuditEntry } from '../audit/record-audit-entry.ts';
+import { markSlotClosed } from '../catalog/close-slot.ts';
+import type { ProductDeparture } from '../catalog/lock-slot.ts';
+import { cancelUnpaidSale } from '../sales/cancel-unpaid-sale.ts';
+import { notifySeller } from '../sales/notify-sale.ts';
+import { type Actor, recordSaleAction } from './record-sale-action.ts';
+import { refundLockedSale } from './refund-sale.ts';
+import { rescheduleLockedSale } from './reschedule-sale.ts';
+import type { Closure } from './schemas.ts';
+
+function matchOpenSales({ productId, date, slot }: ProductDeparture) {
+  return and(
+    eq(sales.productId, productId),
+    eq(sales.date, date),
+    eq(sales.slot, slot),
+    inArray(sales.state, ['awaiting_payment', 'paid']),
+  );
+}
+
+function matchClosedSlot({ productId, date, slot }: ProductDeparture) {
+  return and(
+    eq(closedSlots.productId, productId),
+    eq(closedSlots.date, date),
+    eq(closedSlots.slot, slot),
+  );
+}
+
+/** What closing `departure` now would affect. */
+export async function previewClosure(db: Database, departure: ProductDeparture) {
+  const [product] = await db.select().from(products).where(eq(products.id, departure.productId));
+  if (!product) throw createNotFoundError('Product');
+  const openSales = await db.select().from(sales).where(matchOpenSales(departure));
+  const paidSales = openSales.filter((sale) => sale.state === 'paid');
+  return {
+    product,
+    isClosed: (await db.$count(closedSlots, matchClosedSlot(departure))) > 0,
+    paidCount: paidSales.length,
+    paidMxn: paidSales.reduce((totalMxn, sale) => totalMxn + sale.totalMxn, 0),
+    unpaidCount: openSales.length - paidSales.length,
+  };
+}
+
+function recordSlotAction(tx: Database, actor: Actor, verb: string, departure: ProductDeparture) {
+  return recordAuditEntry(tx, {
+    operatorId: actor.operator.id,
+    action: `product.${verb}`,
+    entityId: departure.productId,
+    details: { date: departure.date, slot: departure.slot },
+    createdAt: actor.now,
+  });
+}
+
+async function cancelLockedSale(tx: Database, actor: Actor, sale: Sale): Promise<void> {
+  await cancelUnpaidSale(tx, sale, actor.now);
+  await notifySeller(tx, sale, {
+    kind: 'sale_changed',
+    now: actor.now,
+    getText: (locale, labels) => checkInText[locale].cancelledByClosure(labels),
+  });
+  const details = { code: sale.code };
+  await recordSaleAction(tx, actor, { verb: 'cancel', saleId: sale.id, details });
+}
+
+/**
+ * Closes a departure, cancels its unpaid sales, and moves its paid sales to `moveTo` or refunds
+ * them. If one cannot be moved, the departure stays closed, no sale changes, and the call can be
+ * repeated with another `moveTo`.
+ */
+export async function closeDeparture(
+  { db, clock }: Dependencies,
+  operator: Operator,
+  { reason, moveTo, ...departure }: Closure,
+) {
+  const actor = { operator, now: clock.getTime() };
+  const { product, isClosed, paidCount, unpaidCount } = await previewClosure(db, departure);
+  // A slot that was removed from the product can still have sales.
+  if (!product.slots.includes(departure.slot) && paidCount + unpaidCount === 0) {
+    const message = "must be one of the product's slots";
+    throw createValidationError({ path: 'slot', code: 'slot_unknown', message });
+  }
+
+  // Sales are locked before slots everywhere, so the slot's lock must end before theirs begin.
+  await db.transaction(async (tx) => {
+    await markSlotClosed(tx, departure);
+    if (!isClosed) await recordSlotAction(tx, actor, 'close_slot', departure);
+  });
+
+  return db.transaction(async (tx) => {
+    const openSales = await tx
+      .select()
+      .from(sales)
+      .where(matchOpenSales(departure))
+      .orderBy(sales.id)
+      .for('no key update');
+    for (const sale of openSales) {
+      if (sale.state !== 'paid') await cancelLockedSale(tx, actor, sale);
+      else if (moveTo) await rescheduleLockedSale(tx, actor, sale, moveTo);
+      else await refundLockedSale(tx, actor, sale, reason);
+    }
+    const paidSaleCount = openSales.filter((sale) => sale.state === 'paid').length;
+    return {
+      cancelledCount: openSales.length - paidSaleCount,
+      movedCount: moveTo ? paidSaleCount : 0,
+      refundedCount: moveTo ? 0 : paidSaleCount,
+    };
+  });
+}
+
+/** Lets partners sell a closed departure again. The sales that its closure changed stay as they are. */
+export function reopenDeparture(
+  { db, clock }: Dependencies,
+  operator: Operator,
+  departure: ProductDeparture,
+): Promise<void> {
+  return db.transaction(async (tx) => {
+    const deletedRows = await tx.delete(closedSlots).where(matchClosedSlot(departure)).returning();
+    if (deletedRows.length === 0) return;
+    await publishEvents(tx, [{ type: 'product.updated', id: departure.productId, userId: null }]);
+    await recordSlotAction(tx, { operator, now: clock.getTime() }, 'reopen_slot', departure);
+  });
+}
