@@ -1,3 +1,5 @@
-import type { Task } from '../../jobs/define-job.ts';
+import { defineJobTask } from '../../jobs/define-job.ts';
+import { sendClabeMailJob } from './jobs.ts';
+import { sendClabeMail } from './send-clabe-mail.ts';
 
-export const payoutProfileTasks: Task[] = [];
+export const payoutProfileTasks = [defineJobTask(sendClabeMailJob, sendClabeMail)];

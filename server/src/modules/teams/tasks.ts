@@ -1,3 +1,5 @@
-import type { Task } from '../../jobs/define-job.ts';
+import { defineJobTask } from '../../jobs/define-job.ts';
+import { sendInvitationMailJob } from './jobs.ts';
+import { sendInvitationMail } from './send-invitation-mail.ts';
 
-export const teamTasks: Task[] = [];
+export const teamTasks = [defineJobTask(sendInvitationMailJob, sendInvitationMail)];
