@@ -65,7 +65,7 @@ describe("a teammate's customer", () => {
     '/sales',
     '/sales?scope=team',
     '/wallet',
-    '/wallet/pending',
+    '/wallet/pending-lines',
     '/notifications',
   ])('is not readable by a member through %s', async (path) => {
     const { member, sale } = await createOwnerSale();
