@@ -31,26 +31,32 @@ export async function listLeads(
   const today = toCancunDate(referenceTime);
   const priority = selectPriority(referenceTime);
   const proximity = sql<number>`case when ${isOpen} then -abs(${leads.arrivalDate} - ${today}::date) else 0 end`;
-  const sortKey = [
-    priority,
-    proximity,
-    sql`coalesce(${leads.closedAt}, ${leads.assignedAt})`,
-    leads.id,
-  ];
+  const changedAt = sql`coalesce(${leads.closedAt}, ${leads.assignedAt})`;
 
-  const rows = await db
-    .select({ ...getTableColumns(leads), priority, proximity })
+  // No index has this order, so the sort reads every matching lead: keep its rows narrow.
+  const page = db
+    .select({
+      leadId: leads.id,
+      priority: priority.as('priority'),
+      proximity: proximity.as('proximity'),
+    })
     .from(leads)
     .where(
       and(
         eq(leads.assignedTo, partnerId),
         matchLeadFilter(state),
         matchLeadSearch(q),
-        cursor ? sql`${sortKey} < ${lastSortKey}` : undefined,
+        cursor ? sql`${[priority, proximity, changedAt, leads.id]} < ${lastSortKey}` : undefined,
       ),
     )
-    .orderBy(...sortKey.map(desc))
-    .limit(limit + 1);
+    .orderBy((keys) => [keys.priority, keys.proximity, changedAt, leads.id].map(desc))
+    .limit(limit + 1)
+    .as('page');
+  const rows = await db
+    .select({ ...getTableColumns(leads), priority: page.priority, proximity: page.proximity })
+    .from(page)
+    .innerJoin(leads, eq(leads.id, page.leadId))
+    .orderBy(...[page.priority, page.proximity, changedAt, leads.id].map(desc));
 
   return toPage(
     rows.map((row) => ({ ...row, urgency: toUrgency(row.priority) })),
