@@ -1,4 +1,4 @@
-import { addDays, getPayDate } from './calendar.ts';
+import { addDays, getPayDate, getWeekStart, toCancunDate } from './calendar.ts';
 
 /** A smaller or negative sum carries over to the next week. */
 export const MIN_PAYOUT_MXN = 100;
@@ -44,6 +44,11 @@ export function getPeriod(periodStart: string) {
   return { periodStart, periodEnd: addDays(periodStart, 6), payDate: getPayDate(periodStart) };
 }
 
+/** The Monday of the latest week that has ended. */
+export function getLastClosedWeek(now: Date): string {
+  return addDays(getWeekStart(toCancunDate(now)), -7);
+}
+
 /** The payouts that the coming runs will create from `openWeeks`, which are in ascending order. */
 export function projectPayouts(openWeeks: readonly OpenWeek[]): PayoutProjection {
   const emptyBalance: OpenBalance = { weekStarts: [], amountMxn: 0, saleCount: 0 };
@@ -63,6 +68,17 @@ export function projectPayouts(openWeeks: readonly OpenWeek[]): PayoutProjection
   return { payouts, carryOver: balance };
 }
 
+export function getHoldReason(status: PayoutStatus): 'missing_clabe' | null {
+  return status === 'held' ? 'missing_clabe' : null;
+}
+
 export function sumAmounts(items: readonly { amountMxn: number }[]): number {
   return items.reduce((totalMxn, item) => totalMxn + item.amountMxn, 0);
+}
+
+/** `month` is `YYYY-MM`. */
+export function addMonths(month: string, monthCount: number): string {
+  const firstDay = new Date(`${month}-01`);
+  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return firstDay.toISOString().slice(0, 7);
 }

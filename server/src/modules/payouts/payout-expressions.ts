@@ -1,4 +1,4 @@
-import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { payoutProfiles } from '../../db/schema/payout-profiles.ts';
 import { payoutLines, payoutRuns, payouts } from '../../db/schema/payouts.ts';
 import type { PayoutStatus } from '../../domain/payout.ts';
@@ -7,9 +7,12 @@ export function sumCentavos(amountMxn: SQLWrapper): SQL<number> {
   return sql`coalesce(sum(${amountMxn}), 0)`.mapWith(Number);
 }
 
+export function countWhere(condition: SQL): SQL<number> {
+  return sql`count(*) filter (where ${condition})`.mapWith(Number);
+}
+
 /** Aggregates `payoutLines`. */
-export const saleCountExpression =
-  sql`count(*) filter (where ${payoutLines.kind} = 'share')`.mapWith(Number);
+export const saleCountExpression = countWhere(eq(payoutLines.kind, 'share'));
 
 /**
  * The Monday of the first run that considers an open line: a share's own week, unless that week
@@ -37,6 +40,12 @@ export const cfdiStatusExpression = sql<(typeof CFDI_STATUSES)[number]>`case
   when num_nulls(${payoutProfiles.rfc}, ${payoutProfiles.taxLegalName},
     ${payoutProfiles.taxRegime}, ${payoutProfiles.taxPostalCode}) > 0 then 'missing_tax_data'
   else 'pending' end`;
+
+/** The exported payouts whose partner is waiting for a CFDI. */
+export function matchCfdiDuePayouts(): SQL {
+  return sql`(${payouts.batchId} is not null and ${payoutProfiles.wantsCfdi}
+    and ${cfdiStatusExpression} = 'pending')`;
+}
 
 /** The payouts that a batch created on `today` exports. */
 export function matchDuePayouts(today: string): SQL {

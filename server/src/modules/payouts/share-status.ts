@@ -7,7 +7,7 @@ import { sales } from '../../db/schema/sales.ts';
 import { SHARE_STATUSES, type ShareStatus } from '../../domain/payout.ts';
 import type { SaleState } from '../../domain/sale-state.ts';
 import { payoutStatusExpression, runWeekExpression } from './payout-expressions.ts';
-import { findProjectedPayDate, projectPartnerPayouts } from './project-partner-payouts.ts';
+import { projectPartnerPayouts } from './project-partner-payouts.ts';
 
 export const shareStatusSchema = z
   .object({
@@ -58,10 +58,12 @@ export async function findShareStatus(
     return { status: UNEARNED_STATUSES[saleState], payoutId, payDate };
   }
   const projection = await projectPartnerPayouts(db, userId);
-  const projectedPayDate = findProjectedPayDate(projection, share.runWeek);
+  const projectedPayout = projection.payouts.find(({ weekStarts }) =>
+    weekStarts.includes(share.runWeek),
+  );
   return {
-    status: projectedPayDate ? payoutStatus : 'carried_over',
+    status: projectedPayout ? payoutStatus : 'carried_over',
     payoutId,
-    payDate: projectedPayDate,
+    payDate: projectedPayout?.payDate ?? null,
   };
 }
