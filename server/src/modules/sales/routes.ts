@@ -8,6 +8,7 @@ import { countOpenSales } from './count-open-sales.ts';
 import { createSale } from './create-sale.ts';
 import { getSale } from './get-sale.ts';
 import { listSales } from './list-sales.ts';
+import { paymentLinkRoutes } from './payment-link-routes.ts';
 import { resendVoucher } from './resend-voucher.ts';
 import {
   newSaleHeadersSchema,
@@ -92,5 +93,6 @@ export const saleRoutes = [
       return getSale(dependencies, { readerId: partner.id, saleId: params.id, locale });
     },
   }),
+  ...paymentLinkRoutes,
   paymentCallbackRoute,
 ];

@@ -139,7 +139,7 @@ const privateDetailFields = {
 
 /** Schemas that replace the value of each of `fields` with null. */
 function redactFields<Name extends string>(fields: Record<Name, z.ZodType>) {
-  const redactedSchema = z.preprocess(() => null, z.null()).nonoptional();
+  const redactedSchema = z.preprocess(() => null, z.null());
   const entries = Object.keys(fields).map((name) => [name, redactedSchema]);
   return Object.fromEntries(entries) as Record<Name, typeof redactedSchema>;
 }

@@ -1,0 +1,38 @@
+import ical from 'ical-generator';
+import QRCode from 'qrcode';
+import { addMilliseconds, MINUTE_MS, toInstant } from '../../domain/calendar.ts';
+import type { BookingDescription } from './describe-booking.ts';
+import type { Booking } from './read-booking.ts';
+
+const DEFAULT_DURATION_MINUTES = 120;
+
+/** An opaque PNG with a white margin, so that it also scans in a mail app's dark mode. */
+export function renderVoucherQr(qrPayload: string): Promise<Buffer> {
+  return QRCode.toBuffer(qrPayload, { errorCorrectionLevel: 'Q', margin: 4, scale: 12 });
+}
+
+export function buildCalendarFile(
+  { sale, product, voucher }: Booking,
+  description: BookingDescription,
+) {
+  const start = toInstant(sale.date, sale.slot);
+  const durationMs = (product.durationMinutes ?? DEFAULT_DURATION_MINUTES) * MINUTE_MS;
+  const calendar = ical({ prodId: { company: 'Sacbé', product: 'Voucher' } });
+  calendar.createEvent({
+    // The same id with a greater sequence makes a calendar move the event of a rescheduled sale.
+    id: sale.id,
+    sequence: voucher?.deliveryNumber,
+    stamp: voucher?.queuedAt,
+    start,
+    end: addMilliseconds(start, durationMs),
+    summary: description.productName,
+    location: description.location.name,
+    description: [description.code, description.instructions, description.linkUrl].join('\n\n'),
+    url: description.linkUrl,
+  });
+  return {
+    filename: `${description.code}.ics`,
+    contentType: 'text/calendar; charset=utf-8',
+    content: calendar.toString(),
+  };
+}
