@@ -1,0 +1,47 @@
+import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular';
+import { IBMPlexSans_500Medium } from '@expo-google-fonts/ibm-plex-sans/500Medium';
+import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600SemiBold';
+import { IBMPlexSans_700Bold } from '@expo-google-fonts/ibm-plex-sans/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import type { Services } from '@/services/services';
+import { startStore } from '@/store/start-store';
+import { AppProviders } from './app-providers';
+import { RootNavigator } from './navigation/root-navigator';
+
+const FONTS = {
+  IBMPlexSans_400Regular,
+  IBMPlexSans_500Medium,
+  IBMPlexSans_600SemiBold,
+  IBMPlexSans_700Bold,
+  ...Ionicons.font,
+};
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: Services }) {
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const [isStoreRestored, setStoreRestored] = useState(false);
+  // The first frame already shows the cached catalog, so the splash waits for the disk only.
+  const isReady = isStoreRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    const startedStore = startStore(services).finally(() => setStoreRestored(true));
+    return () => void startedStore.then((stopStore) => stopStore());
+  }, [services]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <AppProviders services={services}>
+      <StatusBar style="dark" />
+      <RootNavigator />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,3 @@
+export type LeadParams = { Lead: { leadId: string } };
+
+export const leadScreens = {};

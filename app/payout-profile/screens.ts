@@ -1,0 +1,3 @@
+export type PayoutProfileParams = { PayoutAccount: undefined; TaxData: undefined };
+
+export const payoutProfileScreens = {};

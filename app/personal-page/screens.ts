@@ -1,0 +1,3 @@
+export type PersonalPageParams = { PersonalPage: undefined };
+
+export const personalPageScreens = {};

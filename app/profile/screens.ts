@@ -1,0 +1,3 @@
+export type ProfileParams = { Help: undefined };
+
+export const profileScreens = {};

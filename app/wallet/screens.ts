@@ -1,0 +1,3 @@
+export type WalletParams = { Payout: { payoutId: string } };
+
+export const walletScreens = {};

@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/banner';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useMe, useReauthenticate, useRequestReauthenticationCode } from '@/store/api/account';
+import { getErrorMessage } from '@/utils/error-message';
+import { CodeEntry } from './code-entry';
+
+interface ReauthenticationSheetProps {
+  /** Open it when a request fails with `reauthentication_required`. */
+  isOpen: boolean;
+  onClose: () => void;
+  /** Repeat the refused request in it. */
+  onVerified: () => void;
+}
+
+/** Mails a code when it opens, and asks for it. */
+export function ReauthenticationSheet({ isOpen, onClose, onVerified }: ReauthenticationSheetProps) {
+  const { t } = useTranslation();
+  const { email } = useMe();
+  const {
+    mutate: requestFirstCode,
+    error: requestError,
+    reset: clearRequestError,
+  } = useRequestReauthenticationCode();
+  const { mutateAsync: requestAnotherCode } = useRequestReauthenticationCode();
+  const { mutateAsync: reauthenticate } = useReauthenticate();
+
+  useEffect(() => {
+    if (isOpen) requestFirstCode();
+  }, [isOpen, requestFirstCode]);
+
+  async function verifyCode(code: string) {
+    await reauthenticate(code);
+    onClose();
+    onVerified();
+  }
+
+  return (
+    <Sheet isOpen={isOpen} title={t('auth.reauthenticationTitle')} onClose={onClose}>
+      {requestError ? (
+        <Banner tone="danger" message={getErrorMessage(requestError)} />
+      ) : (
+        <Text color="neutral">{t('auth.codeSentTo', { email })}</Text>
+      )}
+      <CodeEntry
+        verifyCode={verifyCode}
+        resendCode={() => requestAnotherCode().then(clearRequestError)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,3 @@
+export function NotificationToasts() {
+  return null;
+}

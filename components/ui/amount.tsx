@@ -1,0 +1,19 @@
+import { formatMoney } from '@domain/money';
+import { Text, type TextProps } from './text';
+
+/** A total with its currency: `$3,000 MXN`. It shrinks instead of wrapping. */
+export function Amount({
+  amountMxn,
+  variant = 'price',
+  color,
+  ...props
+}: TextProps & { amountMxn: number }) {
+  return (
+    <Text variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit {...props}>
+      {formatMoney(amountMxn)}
+      <Text variant="caption" color={color ?? 'textSecondary'}>
+        {' MXN'}
+      </Text>
+    </Text>
+  );
+}

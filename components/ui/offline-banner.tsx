@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { useDateFormat } from '@/hooks/use-date-format';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { Banner } from './banner';
+
+interface OfflineBannerProps {
+  /** Dates the data on screen, and tells whether its last refetch failed. */
+  query?: { dataUpdatedAt: number; isRefetchError?: boolean; refetch(): unknown };
+  /** Replaces the time of the last update. */
+  message?: string;
+}
+
+/** Shows only while the phone is offline or the data on screen could not be refreshed. */
+export function OfflineBanner({ query, message }: OfflineBannerProps) {
+  const { t } = useTranslation();
+  const { formatInstant } = useDateFormat();
+  const isOnline = useIsOnline();
+  if (isOnline && !query?.isRefetchError) return null;
+
+  const defaultMessage = query?.dataUpdatedAt
+    ? t('common.lastUpdated', { time: formatInstant(new Date(query.dataUpdatedAt)).toLowerCase() })
+    : t('common.connectToContinue');
+  return (
+    <Banner
+      tone="neutral"
+      icon="cloud-offline-outline"
+      title={t(isOnline ? 'common.refreshFailed' : 'common.offline')}
+      message={message ?? defaultMessage}
+      onPress={isOnline ? query?.refetch : undefined}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, spacing } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useRefreshControl } from '@/hooks/use-refresh-control';
+import { type GroupedRow, groupRows } from '@/utils/group-rows';
+import { Button } from './button';
+import { OfflineBanner } from './offline-banner';
+import { type PlaceholderQuery, QueryPlaceholder } from './query-placeholder';
+import { Column } from './stack';
+import { Text } from './text';
+
+/** An infinite query whose `select` is `joinPages`. */
+interface PagedQuery<Item> extends PlaceholderQuery {
+  data: Item[] | undefined;
+  dataUpdatedAt: number;
+  isRefetchError: boolean;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage(): unknown;
+}
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  /** Must keep its identity between renders, or every row renders again. */
+  renderItem: (item: Item) => ReactElement;
+  /** Neighbouring items with the same heading form a group. */
+  getHeading?: (item: Item) => string;
+  /** Scrolls with the list. */
+  header?: ReactNode;
+  skeleton: ReactNode;
+  emptyState: ReactNode;
+  /** Replaces `query.refetch` for pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+// New rows arrive at the top and must come into view instead of being scrolled past.
+const NO_POSITION_ANCHOR = { disabled: true };
+
+/** A list with every state: loading, empty, error, offline, pull to refresh and paging. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  getHeading,
+  header,
+  skeleton,
+  emptyState,
+  onRefresh,
+}: PagedListProps<Item>) {
+  const { t } = useTranslation();
+  const paddingBottom = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
+  const rows = useMemo(() => groupRows(query.data ?? [], getHeading), [query.data, getHeading]);
+  const renderRow = useCallback(
+    ({ item: row }: { item: GroupedRow<Item> }) =>
+      'item' in row ? (
+        <View style={styles.item}>{renderItem(row.item)}</View>
+      ) : (
+        <Text
+          role="heading"
+          variant="caption"
+          weight="semibold"
+          color="textSecondary"
+          style={styles.heading}
+        >
+          {row.heading}
+        </Text>
+      ),
+    [renderItem],
+  );
+  const loadNextPage = () => {
+    if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+  };
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row, index) => ('item' in row ? row.item.id : `heading-${index}`)}
+      getItemType={(row) => ('item' in row ? 'item' : 'heading')}
+      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
+      maintainVisibleContentPosition={NO_POSITION_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+      onEndReached={loadNextPage}
+      ListHeaderComponent={
+        <Column gap="md" style={styles.header}>
+          {query.data && <OfflineBanner query={query} />}
+          {header}
+        </Column>
+      }
+      ListEmptyComponent={
+        <>{query.data ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />}</>
+      }
+      ListFooterComponent={
+        <>
+          {query.isFetchingNextPage && (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+          )}
+          {query.hasNextPage && !query.isFetchingNextPage && (
+            <Button
+              variant="text"
+              label={t(query.isFetchNextPageError ? 'common.retry' : 'common.showMore')}
+              onPress={loadNextPage}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+  item: { paddingBottom: 10 },
+  heading: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,43 @@
+import { Image } from 'expo-image';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { colors } from '@/constants/theme';
+import { Icon } from './icon';
+
+interface PhotoProps {
+  photo: { cardUrl: string; heroUrl: string; placeholderHash: string } | null | undefined;
+  size?: 'card' | 'hero';
+  contentFit?: 'cover' | 'contain';
+  /** Must give the photo its dimensions. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** The icon lies under the image, so a missing or failed photo needs no state that a list could recycle. */
+export function Photo({ photo, size = 'card', contentFit = 'cover', style }: PhotoProps) {
+  const uri = size === 'card' ? photo?.cardUrl : photo?.heroUrl;
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      <Icon name="image-outline" size={24} color="inputBorder" />
+      {photo && (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri}
+          placeholder={{ thumbhash: photo.placeholderHash }}
+          placeholderContentFit={contentFit}
+          contentFit={contentFit}
+          transition={200}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.neutralTint,
+  },
+});

@@ -1,0 +1,134 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, spacing } from '@/constants/theme';
+import { useBarOffset } from '@/hooks/use-bottom-inset';
+import { IconButton } from './icon-button';
+import { Row } from './stack';
+import { Text } from './text';
+
+export interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  /** Called when the partner dismisses the sheet; set `isOpen` to false in it. */
+  onClose: () => void;
+  /** Fixes the height, for content that changes while the partner types. */
+  isFullHeight?: boolean;
+  /** Rendered through a portal: keep an input's state in a component inside the sheet. */
+  children: ReactNode;
+}
+
+const FULL_HEIGHT = ['92%'];
+
+// The library's own backdrop, background and handle carry English accessibility labels.
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel=""
+      accessibilityHint=""
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  return <View style={styles.handle} />;
+}
+
+function SheetBody({
+  title,
+  onClose,
+  children,
+}: Pick<SheetProps, 'title' | 'onClose' | 'children'>) {
+  const { t } = useTranslation();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const paddingBottom = Math.max(useBarOffset(), keyboardHeight) + spacing.md;
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View role="dialog" aria-modal aria-label={title} style={[styles.content, { paddingBottom }]}>
+        <Row gap="md">
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </Row>
+        {children}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+export function Sheet({ isOpen, onClose, isFullHeight = false, ...body }: SheetProps) {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const { top } = useSafeAreaInsets();
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => {
+      subscription.remove();
+      modal?.dismiss();
+    };
+  }, [isOpen]);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={top + spacing.sm}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={isOpen ? onClose : undefined}
+    >
+      <SheetBody {...body} onClose={onClose} />
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  title: { flex: 1 },
+});

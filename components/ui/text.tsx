@@ -1,0 +1,40 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  type ColorName,
+  colors,
+  fonts,
+  type FontWeight,
+  type TextVariant,
+  typography,
+} from '@/constants/theme';
+
+export const MAX_FONT_SCALE = 1.6;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...props
+}: TextProps) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        weight && { fontFamily: fonts[weight] },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { createTestPartner } from '../../server/test/support/factories.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+test('sign-in', async ({ app, server, capture }) => {
+  const partner = await createTestPartner(server, {
+    email: 'maria.guadalupe.hernandez@hotelcoralcancun.example',
+  });
+  await app.open();
+  await capture('auth-welcome');
+
+  await app.getButton(app.translate('auth.continueWithEmail')).click();
+  const emailInput = app.getInput(app.translate('common.email'));
+  const sendButton = app.getButton(app.translate('auth.sendCode'));
+  await emailInput.fill('valeria@');
+  await sendButton.click();
+  await capture('auth-email-invalid');
+
+  await emailInput.fill(partner.email);
+  await app.setOffline(true);
+  await sendButton.click();
+  await expect(app.getText(app.translate('errors.network_error'))).toBeVisible();
+  await capture('auth-email-offline');
+
+  await app.setOffline(false);
+  await sendButton.click();
+  const codeInput = app.getInput(app.translate('auth.codeLabel'));
+  await codeInput.fill('482');
+  await capture('auth-code');
+
+  const code = server.inbox.getLatestCode(partner.email);
+  await codeInput.fill(code === '000000' ? '000001' : '000000');
+  await expect(app.getText(app.translate('fieldErrors.code_incorrect'))).toBeVisible();
+  await capture('auth-code-wrong');
+
+  const restoreRoute = await app.breakRoute('/me', 'error');
+  await codeInput.fill(code);
+  await expect(app.getText(app.translate('common.loadFailed'))).toBeVisible();
+  await capture('auth-account-error');
+
+  await restoreRoute();
+  await app.getButton(app.translate('common.retry')).click();
+  await expect(app.page.getByRole('tablist')).toBeVisible();
+});

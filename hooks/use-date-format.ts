@@ -1,0 +1,44 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { countDaysBetween, MINUTE_MS, toCancunDate, toCancunTime } from '@domain/calendar';
+import { type DateStyle, formatDate } from '@domain/date-format';
+import { capitalizeText } from '@domain/text';
+import { useLocale } from './use-locale';
+
+const RELATIVE_DAY_KEYS = new Map([
+  [-1, 'common.yesterday'],
+  [0, 'common.today'],
+  [1, 'common.tomorrow'],
+] as const) as Map<number, 'common.yesterday' | 'common.today' | 'common.tomorrow'>;
+
+/** Formatters in the app's language and in Cancún time. */
+export function useDateFormat() {
+  const { t } = useTranslation();
+  const locale = useLocale();
+  return useMemo(() => {
+    /** `Today`, `Yesterday`, `Tomorrow`, or the capitalized date in `style`. */
+    const formatDay = (date: string, style: DateStyle = 'weekdayDayMonth') => {
+      const key = RELATIVE_DAY_KEYS.get(countDaysBetween(toCancunDate(new Date()), date));
+      return key ? t(key) : capitalizeText(formatDate(date, locale, style));
+    };
+    return {
+      formatDay,
+      formatDate: (date: string, style: DateStyle = 'weekdayDayMonth') =>
+        formatDate(date, locale, style),
+      /** `Today 09:41` or `13 Jan 09:41`. */
+      formatInstant: (instant: Date | string) =>
+        `${formatDay(toCancunDate(instant), 'dayMonth')} ${toCancunTime(instant)}`,
+      /** The largest whole unit: `12 min`, `2 h` or `3 d`. */
+      formatElapsed(instant: Date | string, now: Date) {
+        const minuteCount = Math.max(
+          1,
+          Math.floor((now.getTime() - new Date(instant).getTime()) / MINUTE_MS),
+        );
+        if (minuteCount < 60) return `${minuteCount} min`;
+        return minuteCount < 24 * 60
+          ? `${Math.floor(minuteCount / 60)} h`
+          : `${Math.floor(minuteCount / (24 * 60))} d`;
+      },
+    };
+  }, [locale, t]);
+}
