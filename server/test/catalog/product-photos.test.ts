@@ -3,8 +3,8 @@ import { thumbHashToAverageRGBA } from 'thumbhash';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { MAX_PHOTO_COUNT } from '../../src/modules/catalog/operator-schemas.ts';
 import { findCoverPhotos } from '../../src/modules/catalog/product-photos.ts';
-import { createTestPhoto } from '../support/catalog-factories.ts';
 import { createTestOperator, createTestPartner, createTestProduct } from '../support/factories.ts';
+import { createTestPhoto } from '../support/identity-factories.ts';
 import { useTestServer } from '../support/use-test-server.ts';
 
 const server = await useTestServer();
@@ -21,8 +21,8 @@ beforeEach(async () => {
 const postPhoto = (content) =>
   operator.api.post(`${productPath}/photos`).attach('photo', content, 'photo.jpg');
 
-async function addPhoto(width?, height?) {
-  return (await postPhoto(await createTestPhoto(width, height)).expect(201)).body;
+async function addPhoto(options?) {
+  return (await postPhoto(await createTestPhoto(options).toBuffer()).expect(201)).body;
 }
 
 async function getImageWidth(url) {
@@ -32,12 +32,12 @@ async function getImageWidth(url) {
 
 describe('product photos', () => {
   it('resizes an upload to the card and hero sizes', async () => {
-    const { cardUrl, heroUrl } = await addPhoto(3000, 2000);
+    const { cardUrl, heroUrl } = await addPhoto({ width: 3000, height: 2000 });
     expect([await getImageWidth(cardUrl), await getImageWidth(heroUrl)]).toEqual([720, 1600]);
   });
 
   it("computes a placeholder with the photo's colour", async () => {
-    const { placeholderHash } = await addPhoto();
+    const { placeholderHash } = await addPhoto({ background: 'teal' });
     const { r, g } = thumbHashToAverageRGBA(Buffer.from(placeholderHash, 'base64'));
     expect([r, g]).toEqual([expect.closeTo(0, 1), expect.closeTo(0.5, 1)]);
   });
@@ -53,7 +53,7 @@ describe('product photos', () => {
   });
 
   it('accepts only the limit from concurrent uploads', async () => {
-    const content = await createTestPhoto();
+    const content = await createTestPhoto().toBuffer();
     const responses = await Promise.all(
       Array.from({ length: MAX_PHOTO_COUNT + 2 }, () => postPhoto(content)),
     );

@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 /** A valid body for `POST /operator/products`, with only the required fields. */
 export function buildProductBody(overrides: Record<string, unknown> = {}) {
   return {
@@ -17,10 +15,4 @@ export function buildProductBody(overrides: Record<string, unknown> = {}) {
     slots: ['08:30', '13:00'],
     ...overrides,
   };
-}
-
-export function createTestPhoto(width = 64, height = 48): Promise<Buffer> {
-  return sharp({ create: { width, height, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
 }
