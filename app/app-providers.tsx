@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -36,7 +36,7 @@ export function AppProviders({ services, children }: { services: Services; child
                   documentTitle={DOCUMENT_TITLE}
                   onStateChange={refetchIfDisconnected}
                 >
-                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                  <PortalProvider>{children}</PortalProvider>
                 </NavigationContainer>
                 <ToastHost />
               </KeyboardProvider>

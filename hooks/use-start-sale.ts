@@ -14,7 +14,7 @@ export function useStartSale() {
 
   return ({ productId, prefill }: { productId?: string; prefill?: SalePrefill }) => {
     if (!isOnline) showToast({ tone: 'danger', title: t('errors.offline') });
-    else if (isSuspended) showToast({ tone: 'danger', title: t('errors.partner_suspended') });
+    else if (isSuspended) showToast({ tone: 'danger', title: t('errors.account_suspended') });
     else if (kycState !== 'approved') navigation.navigate('Identity');
     else if (productId) navigation.navigate('NewSale', { productId, prefill });
     else navigation.navigate('ProductPicker', { prefill });

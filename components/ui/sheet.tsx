@@ -1,14 +1,15 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import { Portal } from '@gorhom/portal';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useBarOffset } from '@/hooks/use-bottom-inset';
@@ -27,7 +28,8 @@ export interface SheetProps {
   children: ReactNode;
 }
 
-const FULL_HEIGHT = ['92%'];
+const FULL_HEIGHT = ['100%'];
+const EXIT_ANIMATION = FadeOut.duration(150);
 
 // The library's own backdrop, background and handle carry English accessibility labels.
 function Backdrop(props: BottomSheetBackdropProps) {
@@ -75,8 +77,7 @@ function SheetBody({
   );
 }
 
-export function Sheet({ isOpen, onClose, isFullHeight = false, ...body }: SheetProps) {
-  const modalRef = useRef<BottomSheetModal>(null);
+function OpenSheet({ onClose, isFullHeight = false, ...body }: Omit<SheetProps, 'isOpen'>) {
   const { top } = useSafeAreaInsets();
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -84,34 +85,42 @@ export function Sheet({ isOpen, onClose, isFullHeight = false, ...body }: SheetP
   });
 
   useEffect(() => {
-    if (!isOpen) return undefined;
-    const modal = modalRef.current;
-    Keyboard.dismiss();
-    modal?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => {
-      subscription.remove();
-      modal?.dismiss();
-    };
-  }, [isOpen]);
+    return () => subscription.remove();
+  }, []);
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      stackBehavior="push"
-      topInset={top + spacing.sm}
-      enableDynamicSizing={!isFullHeight}
-      snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      onDismiss={isOpen ? onClose : undefined}
-    >
-      <SheetBody {...body} onClose={onClose} />
-    </BottomSheetModal>
+    <Animated.View exiting={EXIT_ANIMATION} style={StyleSheet.absoluteFill}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        topInset={top + spacing.xxl}
+        enablePanDownToClose
+        enableDynamicSizing={!isFullHeight}
+        snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={onClose}
+      >
+        <SheetBody {...body} onClose={onClose} />
+      </BottomSheet>
+    </Animated.View>
+  );
+}
+
+/** Mounted only while `isOpen`, so the prop is the sheet's whole state. */
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  if (!isOpen) return null;
+  return (
+    <Portal>
+      <OpenSheet {...props} />
+    </Portal>
   );
 }
 
