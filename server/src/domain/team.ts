@@ -1,5 +1,4 @@
-import { createLineParser, type ParseResult } from './input.ts';
-import { normalizeLine } from './text.ts';
+import { createLineParser } from './input.ts';
 
 /** Counts the owner and pending invitations too. */
 export const MAX_TEAM_SIZE = 50;
@@ -40,11 +39,3 @@ export interface SplitChange {
 }
 
 export const parseTeamName = createLineParser(MAX_TEAM_NAME_LENGTH);
-
-/** Accepts a whole number from 0 to 100, with or without a percent sign. */
-export function parseSplitPercent(input: string): ParseResult<number> {
-  const digits = normalizeLine(input).replace(/ ?%$/, '');
-  if (digits === '') return { errorCode: 'required' };
-  const isValid = /^\d+$/.test(digits) && Number(digits) <= 100;
-  return isValid ? { value: Number(digits) } : { errorCode: 'invalid_percent' };
-}

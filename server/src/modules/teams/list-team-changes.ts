@@ -31,9 +31,10 @@ export async function listTeamChanges(db: Database, userId: string, { limit, cur
   const getName = (partnerId: string) => namesById.get(partnerId) ?? '';
   const changes = rows.map((row) => ({
     ...row,
+    id: String(row.id),
     actorName: getName(row.actorId),
     subjectName: getName(row.subjectId),
     splitChanges: row.splitChanges.map((split) => ({ ...split, name: getName(split.userId) })),
   }));
-  return toPage(changes, limit, (change) => [change.id]);
+  return toPage(changes, limit, (change) => [Number(change.id)]);
 }

@@ -58,7 +58,7 @@ export const teamSchema = z
 
 export const teamChangeSchema = z
   .object({
-    id: z.int(),
+    id: z.string(),
     type: z.enum(TEAM_CHANGE_TYPES),
     actorName: z.string(),
     subjectName: z.string(),

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
+import { Screen, ScreenScrollView } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useMe } from '@/store/api/account';
+import { type Team, useTeam } from '@/store/api/team';
+import { TeamSkeleton } from './team-skeleton';
+
+interface OwnedTeamLoaderProps {
+  title: string;
+  children: (team: Team) => ReactElement;
+}
+
+/** Renders an owner's screen, unless the team was transferred or dissolved from another device. */
+export function OwnedTeamLoader({ title, children }: OwnedTeamLoaderProps) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const teamQuery = useTeam();
+  if (teamQuery.data?.ownerId === me.id) return children(teamQuery.data);
+  return (
+    <Screen>
+      <ScreenHeader title={title} />
+      <ScreenScrollView>
+        {teamQuery.data === undefined ? (
+          <QueryPlaceholder query={teamQuery} skeleton={<TeamSkeleton />} />
+        ) : (
+          <EmptyState
+            icon="key"
+            title={t('team.splits.ownerOnlyTitle')}
+            message={t('errors.not_team_owner')}
+          />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
