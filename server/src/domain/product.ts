@@ -33,3 +33,10 @@ export const INCLUSION_KINDS = [
   'other',
 ] as const;
 export type InclusionKind = (typeof INCLUSION_KINDS)[number];
+
+/** `45 min`, `7 h` or `1 h 30 min`, which read the same in both languages. */
+export function formatDuration(durationMinutes: number): string {
+  const hours = Math.floor(durationMinutes / 60);
+  const minutes = durationMinutes % 60;
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+}
