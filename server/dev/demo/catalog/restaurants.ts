@@ -195,6 +195,6 @@ export const RESTAURANTS = {
       en: 'From the ferry pier it is a ten-minute walk, with the sea on your left.',
     },
     cancellationPolicy: CANCELLATION_POLICIES.weather,
-    photoNames: ['beach-club', 'seafood-table', 'beach-club-detail'],
+    photoNames: ['seafood-table', 'beach-club', 'beach-club-detail'],
   },
 } satisfies Record<string, DemoProduct>;
