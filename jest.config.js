@@ -18,6 +18,8 @@ const createProject = (platform) => ({
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
     '^@domain/(.*)$': '<rootDir>/server/src/domain/$1',
+    // The package's `react-native` entry, which Metro uses. Its CommonJS build breaks its worklets.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
