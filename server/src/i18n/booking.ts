@@ -3,11 +3,12 @@ import type { Localized } from '../domain/locale.ts';
 const es = {
   adults: (count: number): string => (count === 1 ? '1 adulto' : `${count} adultos`),
   children: (count: number): string => (count === 1 ? '1 niño' : `${count} niños`),
-  cancunTime: (time: string) => `${time} hora de Cancún`,
+  cancunTime: (time: string) => `${time} h, Cancún`,
   date: 'Fecha',
   time: 'Hora',
+  name: 'Nombre',
   guests: 'Viajeros',
-  meetAt: 'Nos vemos en',
+  meetAt: 'Encuentro',
   pickupAt: 'Te recogemos en',
   flight: 'Vuelo',
   total: 'Total',
@@ -29,7 +30,7 @@ const es = {
   voucherSubject: (productName: string, date: string, code: string) =>
     `Tu voucher: ${productName}, ${date} (${code})`,
   mailFooter: (operatorName: string, supportPhone: string) =>
-    `Importes en pesos mexicanos (MXN). Operado por ${operatorName} · Soporte: ${supportPhone}`,
+    `Importes en pesos mexicanos (MXN). Operado por ${operatorName} · Tel. ${supportPhone}`,
   refundTitle: (amount: string) => `Te devolvemos ${amount}`,
   refundCauses: {
     operator: 'Tu reserva se canceló y su voucher ya no es válido.',
@@ -48,6 +49,7 @@ const en: typeof es = {
   cancunTime: (time) => `${time} Cancún time`,
   date: 'Date',
   time: 'Time',
+  name: 'Name',
   guests: 'Guests',
   meetAt: 'Meet at',
   pickupAt: 'Pickup at',
@@ -70,7 +72,7 @@ const en: typeof es = {
   supportGreeting: (code) => `Hello, I need help with my booking ${code}.`,
   voucherSubject: (productName, date, code) => `Your voucher: ${productName}, ${date} (${code})`,
   mailFooter: (operatorName, supportPhone) =>
-    `Amounts are in Mexican pesos (MXN). Operated by ${operatorName} · Support: ${supportPhone}`,
+    `Amounts are in Mexican pesos (MXN). Operated by ${operatorName} · Tel. ${supportPhone}`,
   refundTitle: (amount) => `We’re refunding ${amount}`,
   refundCauses: {
     operator: 'Your booking was cancelled, and its voucher is no longer valid.',

@@ -8,11 +8,11 @@ const es = {
   unavailableTitle: 'No pudimos cargar el pago',
   unavailableMessage: 'Tu reserva sigue apartada. Revisa tu conexión o intenta en un momento.',
   retry: 'Intentar de nuevo',
-  paymentTerms: 'El cargo es en pesos mexicanos. Tu voucher llega por correo.',
+  paymentTerms: 'El cargo es en pesos mexicanos (MXN) y tu voucher llega por correo.',
   validUntil: (instant: string) => `Este enlace vence el ${instant}.`,
   processingTitle: 'Estamos confirmando tu pago',
   processingMessage: 'Suele tardar unos segundos. Tu voucher aparecerá aquí y llegará a tu correo.',
-  backToPayment: '¿No terminaste de pagar? Vuelve al pago',
+  backToPayment: 'Aún no he pagado',
   expiredTitle: 'Este enlace venció',
   cancelledTitle: 'Este enlace se canceló',
   askForNewLink: (name: string) =>
@@ -40,7 +40,7 @@ const en: typeof es = {
   processingTitle: 'Confirming your payment',
   processingMessage:
     'This usually takes a few seconds. Your voucher will appear here and by email.',
-  backToPayment: 'Didn’t finish paying? Back to payment',
+  backToPayment: 'I haven’t paid yet',
   expiredTitle: 'This link has expired',
   cancelledTitle: 'This link was cancelled',
   askForNewLink: (name) =>

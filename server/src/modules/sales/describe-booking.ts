@@ -63,7 +63,8 @@ export function listVoucherRows(description: BookingDescription, locale: Locale,
   return [
     { label: text.date, value: date },
     { label: text.time, value: time },
-    { label: text.guests, value: `${customerName} · ${party}` },
+    { label: text.name, value: customerName },
+    { label: text.guests, value: party },
     { label: location.label, value: location.name },
     ...(flightNumber ? [{ label: text.flight, value: flightNumber }] : []),
   ];
