@@ -10,6 +10,7 @@ const auditEntrySchema = z
     operatorEmail: z.string().nullable(),
     action: z.string(),
     entityId: z.string(),
+    entityName: z.string().nullable(),
     details: z.record(z.string(), z.unknown()),
     createdAt: z.date(),
   })
@@ -23,6 +24,6 @@ export const auditOperatorRoutes = [
     access: 'admin',
     query: auditQuerySchema,
     response: createPageSchema(auditEntrySchema),
-    handle: ({ dependencies, query }) => listAuditEntries(dependencies.db, query),
+    handle: ({ dependencies, query, locale }) => listAuditEntries(dependencies.db, query, locale),
   }),
 ];

@@ -6,9 +6,8 @@ import { type Sale, sales } from '../../db/schema/sales.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError, createValidationError } from '../../errors.ts';
 import { checkInText } from '../../i18n/check-in.ts';
-import { publishEvents } from '../../realtime/publish-events.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
-import { markSlotClosed } from '../catalog/close-slot.ts';
+import { markSlotClosed, matchClosedSlot } from '../catalog/close-slot.ts';
 import type { ProductDeparture } from '../catalog/lock-slot.ts';
 import { cancelUnpaidSale } from '../sales/cancel-unpaid-sale.ts';
 import { notifySeller } from '../sales/notify-sale.ts';
@@ -26,14 +25,6 @@ function matchOpenSales({ productId, date, slot }: ProductDeparture) {
   );
 }
 
-function matchClosedSlot({ productId, date, slot }: ProductDeparture) {
-  return and(
-    eq(closedSlots.productId, productId),
-    eq(closedSlots.date, date),
-    eq(closedSlots.slot, slot),
-  );
-}
-
 /** What closing `departure` now would affect. */
 export async function previewClosure(db: Database, departure: ProductDeparture) {
   const [product] = await db.select().from(products).where(eq(products.id, departure.productId));
@@ -47,16 +38,6 @@ export async function previewClosure(db: Database, departure: ProductDeparture) 
     paidMxn: paidSales.reduce((totalMxn, sale) => totalMxn + sale.totalMxn, 0),
     unpaidCount: openSales.length - paidSales.length,
   };
-}
-
-function recordSlotAction(tx: Database, actor: Actor, verb: string, departure: ProductDeparture) {
-  return recordAuditEntry(tx, {
-    operatorId: actor.operator.id,
-    action: `product.${verb}`,
-    entityId: departure.productId,
-    details: { date: departure.date, slot: departure.slot },
-    createdAt: actor.now,
-  });
 }
 
 async function cancelLockedSale(tx: Database, actor: Actor, sale: Sale): Promise<void> {
@@ -91,7 +72,14 @@ export async function closeDeparture(
   // Sales are locked before slots everywhere, so the slot's lock must end before theirs begin.
   await db.transaction(async (tx) => {
     await markSlotClosed(tx, departure);
-    if (!isClosed) await recordSlotAction(tx, actor, 'close_slot', departure);
+    if (isClosed) return;
+    await recordAuditEntry(tx, {
+      operatorId: operator.id,
+      action: 'product.close_slot',
+      entityId: product.id,
+      details: { date: departure.date, slot: departure.slot },
+      createdAt: actor.now,
+    });
   });
 
   return db.transaction(async (tx) => {
@@ -112,19 +100,5 @@ export async function closeDeparture(
       movedCount: moveTo ? paidSaleCount : 0,
       refundedCount: moveTo ? 0 : paidSaleCount,
     };
-  });
-}
-
-/** Lets partners sell a closed departure again. The sales that its closure changed stay as they are. */
-export function reopenDeparture(
-  { db, clock }: Dependencies,
-  operator: Operator,
-  departure: ProductDeparture,
-): Promise<void> {
-  return db.transaction(async (tx) => {
-    const deletedRows = await tx.delete(closedSlots).where(matchClosedSlot(departure)).returning();
-    if (deletedRows.length === 0) return;
-    await publishEvents(tx, [{ type: 'product.updated', id: departure.productId, userId: null }]);
-    await recordSlotAction(tx, { operator, now: clock.getTime() }, 'reopen_slot', departure);
   });
 }

@@ -13,11 +13,13 @@ import { selectBookings, selectProductName } from './select-bookings.ts';
 /** A night departure ends after midnight, and pickups are planned the day before. */
 const SCANNER_DAY_RANGE = 1;
 
+type DayQuery = ManifestQuery & { date: string };
+
 export function canReadManifest(operator: Operator, date: string, today: string): boolean {
   return operator.role === 'admin' || Math.abs(countDaysBetween(today, date)) <= SCANNER_DAY_RANGE;
 }
 
-function matchBookings({ date, productId, slot }: ManifestQuery & { date: string }) {
+function matchBookings({ date, productId, slot }: DayQuery) {
   return and(
     eq(sales.date, date),
     inArray(sales.state, ['paid', 'checked_in', 'no_show']),
@@ -26,12 +28,22 @@ function matchBookings({ date, productId, slot }: ManifestQuery & { date: string
   );
 }
 
-/** The day's departures that have bookings or are closed, in order of time. */
+/**
+ * A day's departures that have bookings or are closed, in order of time. A scanner reads only
+ * yesterday's, today's and tomorrow's.
+ */
 export async function listDepartures(
-  { db }: Dependencies,
-  query: ManifestQuery & { date: string },
+  { db, clock }: Dependencies,
+  operator: Operator,
+  query: DayQuery,
   locale: Locale,
 ) {
+  const today = toCancunDate(clock.getTime());
+  if (!canReadManifest(operator, query.date, today)) {
+    const message = `Role scanner requires a date within ${SCANNER_DAY_RANGE} day of ${today}, received ${query.date}`;
+    throw new ApiError(403, 'forbidden', message);
+  }
+
   const productColumns = { productId: products.id, productName: selectProductName(locale) };
   const bookedDepartures = await db
     .select({
@@ -71,24 +83,19 @@ export async function listDepartures(
   );
 }
 
-/** A day's departures and paid bookings. A scanner reads only yesterday's, today's and tomorrow's. */
+/** A day's departures and their paid bookings. */
 export async function getManifest(
   dependencies: Dependencies,
   operator: Operator,
-  query: ManifestQuery,
+  filters: ManifestQuery,
   locale: Locale,
 ) {
-  const today = toCancunDate(dependencies.clock.getTime());
-  const date = query.date ?? today;
-  if (!canReadManifest(operator, date, today)) {
-    const message = `Role scanner requires a date within ${SCANNER_DAY_RANGE} day of ${today}, received ${date}`;
-    throw new ApiError(403, 'forbidden', message);
-  }
+  const query = { ...filters, date: filters.date ?? toCancunDate(dependencies.clock.getTime()) };
   return {
-    date,
-    departures: await listDepartures(dependencies, { ...query, date }, locale),
+    date: query.date,
+    departures: await listDepartures(dependencies, operator, query, locale),
     bookings: await selectBookings(dependencies.db, locale)
-      .where(matchBookings({ ...query, date }))
+      .where(matchBookings(query))
       .orderBy(sales.slot, sales.customerName),
   };
 }

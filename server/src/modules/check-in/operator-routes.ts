@@ -6,7 +6,7 @@ import { defineRoute } from '../../http/define-route.ts';
 import { idParamsSchema } from '../../http/field-schemas.ts';
 import { createPageSchema } from '../../http/pagination.ts';
 import { checkInSale } from './check-in-sale.ts';
-import { closeDeparture, reopenDeparture } from './close-departure.ts';
+import { closeDeparture } from './close-departure.ts';
 import { getManifest } from './get-manifest.ts';
 import { getOperatorSale } from './get-operator-sale.ts';
 import { listOperatorSales } from './list-operator-sales.ts';
@@ -25,7 +25,6 @@ import {
   operatorSaleQuerySchema,
   operatorSaleSchema,
   operatorSaleSummarySchema,
-  productDepartureSchema,
   refundSchema,
   voucherResendSchema,
 } from './schemas.ts';
@@ -143,13 +142,5 @@ export const checkInOperatorRoutes = [
     body: closureSchema,
     response: z.object({ cancelledCount: z.int(), movedCount: z.int(), refundedCount: z.int() }),
     handle: ({ dependencies, operator, body }) => closeDeparture(dependencies, operator, body),
-  }),
-  defineRoute({
-    method: 'delete',
-    path: '/operator/slot-closures',
-    summary: 'Reopen a closed departure',
-    access: 'admin',
-    query: productDepartureSchema,
-    handle: ({ dependencies, operator, query }) => reopenDeparture(dependencies, operator, query),
   }),
 ];

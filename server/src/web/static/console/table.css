@@ -1,0 +1,141 @@
+/* A table on a wide screen and on paper; a list of cards on a phone. */
+.table-section {
+  display: flex;
+  flex-direction: column;
+  gap: 12px;
+}
+.table-section > header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 8px 16px;
+  margin-top: 4px;
+  break-after: avoid;
+}
+table {
+  width: 100%;
+  border-collapse: collapse;
+}
+tbody tr {
+  position: relative;
+  break-inside: avoid;
+}
+td:first-child {
+  font-weight: 600;
+}
+td:first-child a {
+  color: var(--text);
+  text-decoration: none;
+}
+/* The first cell's link covers its row; other links stay above it. */
+td:first-child a::after {
+  position: absolute;
+  inset: 0;
+  content: '';
+}
+td:not(:first-child) a {
+  position: relative;
+}
+tr:has(td:first-child a):hover {
+  background: var(--surface);
+}
+td.numeric {
+  font-weight: 600;
+  font-variant-numeric: tabular-nums;
+}
+.pager {
+  display: flex;
+  justify-content: center;
+  gap: 8px;
+}
+
+@media screen and (max-width: 699px) {
+  thead {
+    position: absolute;
+    clip-path: inset(50%);
+    width: 1px;
+    overflow: hidden;
+  }
+  table,
+  tbody {
+    display: grid;
+    grid-template-columns: minmax(0, 1fr);
+    gap: 8px;
+  }
+  tbody tr {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+    gap: 8px 12px;
+    padding: 12px 14px;
+    border: 1px solid var(--border);
+    border-radius: 16px;
+  }
+  td {
+    padding: 0;
+  }
+  td:first-child,
+  td:has(.actions) {
+    grid-column: 1 / -1;
+    font-size: 16px;
+  }
+  td:not(:first-child, :has(.actions))::before {
+    display: block;
+    color: var(--text-secondary);
+    font-size: 12px;
+    font-weight: 400;
+    content: attr(data-label);
+  }
+  td.blank {
+    display: none;
+  }
+  td .actions > * {
+    flex: 1;
+  }
+}
+
+@media print, (min-width: 700px) {
+  .table-frame {
+    overflow-x: auto;
+    border: 1px solid var(--border);
+    border-radius: 16px;
+  }
+  th,
+  td {
+    padding: 10px 12px;
+    text-align: left;
+  }
+  :is(th, td):first-child {
+    padding-left: 16px;
+  }
+  :is(th, td):last-child {
+    padding-right: 16px;
+  }
+  th {
+    background: var(--surface);
+    color: var(--text-secondary);
+    font-size: 13px;
+  }
+  td {
+    height: 56px;
+    border-top: 1px solid var(--border);
+  }
+  .numeric {
+    text-align: right;
+    white-space: nowrap;
+  }
+  td .actions {
+    flex-wrap: nowrap;
+    justify-content: end;
+  }
+}
+
+@media print {
+  table {
+    font-size: 12px;
+  }
+  td {
+    height: auto;
+    padding-block: 6px;
+  }
+}
