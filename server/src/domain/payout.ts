@@ -44,6 +44,11 @@ export function getPeriod(periodStart: string) {
   return { periodStart, periodEnd: addDays(periodStart, 6), payDate: getPayDate(periodStart) };
 }
 
+/** The Sunday that ends the week paid on `payDate`. */
+export function getPeriodEnd(payDate: string): string {
+  return addDays(payDate, -5);
+}
+
 /** The Monday of the latest week that has ended. */
 export function getLastClosedWeek(now: Date): string {
   return addDays(getWeekStart(toCancunDate(now)), -7);
@@ -81,4 +86,17 @@ export function addMonths(month: string, monthCount: number): string {
   const firstDay = new Date(`${month}-01`);
   firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
   return firstDay.toISOString().slice(0, 7);
+}
+
+/** The `YYYY-MM` months from that of `lastDate` back to that of `firstDate`. */
+export function listMonths(firstDate: string, lastDate: string): string[] {
+  const months = [];
+  for (
+    let month = lastDate.slice(0, 7);
+    month >= firstDate.slice(0, 7);
+    month = addMonths(month, -1)
+  ) {
+    months.push(month);
+  }
+  return months;
 }

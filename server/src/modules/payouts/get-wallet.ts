@@ -62,7 +62,7 @@ export function getWallet({ db, clock }: Dependencies, userId: string) {
           amountMxn: allPayouts.find((payout) => payout.payDate === payDate)?.amountMxn ?? 0,
         }),
       ),
-      hasPayoutAccount: account !== null,
+      account,
       firstEarnedOn: await findFirstEarnedDate(tx, userId),
     };
   });

@@ -7,9 +7,10 @@ import { CFDI_STATUSES } from './payout-expressions.ts';
 
 export const holdReasonSchema = z.enum(['missing_clabe']).nullable();
 
-export const maskedAccountSchema = z
-  .object({ bankName: z.string().nullable(), lastDigits: z.string() })
-  .meta({ id: 'MaskedAccount' });
+export const maskedAccountSchema = z.object({
+  bankName: z.string().nullable(),
+  lastDigits: z.string(),
+});
 
 export const periodSchema = z.object({
   periodStart: z.iso.date(),
@@ -96,7 +97,7 @@ export const walletSchema = z
     }),
     carryOverMxn: z.int().meta({ description: 'A balance that is negative or under 1 MXN' }),
     recentWeeks: z.array(z.object({ payDate: z.iso.date(), amountMxn: z.int() })),
-    hasPayoutAccount: z.boolean(),
+    account: maskedAccountSchema.nullable().meta({ description: 'Where the next export pays' }),
     firstEarnedOn: z.iso.date().nullable(),
   })
   .meta({ id: 'Wallet' });

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { PagedList } from '@/components/ui/paged-list';
+import { Text } from '@/components/ui/text';
+import { type Payout, usePayouts, type Wallet } from '@/store/api/wallet';
+import { invalidateQueryRoots } from '@/store/query-client';
+import { PayoutRow } from './payout-row';
+import { listFeaturedPayouts } from './wallet-rules';
+import { RowsSkeleton } from './wallet-skeletons';
+import { WalletSummary } from './wallet-summary';
+
+interface WalletListProps {
+  wallet: Wallet;
+  /** The wallet's last refetch failed. */
+  isRefetchError: boolean;
+}
+
+function renderPayout(payout: Payout) {
+  return <PayoutRow payout={payout} />;
+}
+
+function refetchWallet() {
+  return invalidateQueryRoots('wallet', 'payouts');
+}
+
+/** The summary, and under it the payouts that the summary does not already show. */
+export function WalletList({ wallet, isRefetchError }: WalletListProps) {
+  const { t } = useTranslation();
+  const history = usePayouts(listFeaturedPayouts(wallet).map((payout) => payout.payoutId));
+  return (
+    <PagedList
+      query={{
+        ...history,
+        isRefetchError: isRefetchError || history.isRefetchError,
+        refetch: refetchWallet,
+      }}
+      renderItem={renderPayout}
+      header={<WalletSummary wallet={wallet} />}
+      skeleton={<RowsSkeleton />}
+      emptyState={<Text color="textSecondary">{t('wallet.noHistory')}</Text>}
+    />
+  );
+}
