@@ -1,14 +1,15 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { isConstraintViolation, memoizeByKey } from '../../db/query-helpers.ts';
+import { runPreparedTransaction } from '../../db/run-prepared-transaction.ts';
 import type { User } from '../../db/schema/accounts.ts';
-import { type Product, products } from '../../db/schema/catalog.ts';
+import { productPhotos, products } from '../../db/schema/catalog.ts';
 import { sales } from '../../db/schema/sales.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Locale } from '../../domain/locale.ts';
 import { ApiError, createConflictError, createValidationError } from '../../errors.ts';
 import { hashToken } from '../../tokens.ts';
-import { findCoverPhotos } from '../catalog/product-photos.ts';
+import { toPhotoUrls } from '../catalog/product-photos.ts';
 import { getSale } from './get-sale.ts';
 import { insertSale } from './insert-sale.ts';
 import { type SaleDetail, toSaleDetail } from './sale-views.ts';
@@ -24,8 +25,12 @@ interface SaleRequest {
 
 const getProductQuery = memoizeByKey((db: Database) =>
   db
-    .select()
+    .select({ product: products, photo: productPhotos })
     .from(products)
+    .leftJoin(
+      productPhotos,
+      and(eq(productPhotos.productId, products.id), eq(productPhotos.position, 0)),
+    )
     .where(eq(products.id, sql.placeholder('productId')))
     .prepare('find_product_for_sale'),
 );
@@ -39,23 +44,23 @@ function assertCanSell(seller: User): void {
   }
 }
 
-async function readSellableProduct(db: Database, input: NewSale): Promise<Product> {
-  const [product] = await getProductQuery(db).execute({ productId: input.productId });
-  if (!product?.active) {
+async function readSellableProduct(db: Database, input: NewSale) {
+  const [row] = await getProductQuery(db).execute({ productId: input.productId });
+  if (!row?.product.active) {
     throw createValidationError({
       path: 'productId',
       code: 'product_unavailable',
       message: 'must be an active product',
     });
   }
-  if (input.flightNumber && product.category !== 'transfer') {
+  if (input.flightNumber && row.product.category !== 'transfer') {
     throw createValidationError({
       path: 'flightNumber',
       code: 'transfers_only',
-      message: `is allowed only for category transfer, received ${product.category}`,
+      message: `is allowed only for category transfer, received ${row.product.category}`,
     });
   }
-  return product;
+  return row;
 }
 
 /** `input` is normalized and its keys follow the schema's order, so equal requests hash equally. */
@@ -65,14 +70,14 @@ async function createNewSale(
   dependencies: Dependencies,
   request: SaleRequest,
 ): Promise<SaleDetail> {
-  const { db, clock, config } = dependencies;
+  const { db, pool, clock, config } = dependencies;
   const { seller, input, idempotencyKey, locale } = request;
   assertCanSell(seller);
-  const product = await readSellableProduct(db, input);
-  const coverPhotos = await findCoverPhotos(dependencies, [product.id]);
+  const { product, photo } = await readSellableProduct(db, input);
+  const coverPhotos = new Map(photo && [[product.id, toPhotoUrls(config, photo)]]);
   const now = clock.getTime();
   const requestHash = hashRequest(input);
-  const { sale, share } = await db.transaction((tx) =>
+  const { sale, share } = await runPreparedTransaction(pool, (tx) =>
     insertSale(tx, { seller, product, input, idempotencyKey, requestHash, now }),
   );
 

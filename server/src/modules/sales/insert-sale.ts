@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { getTableColumns, type Placeholder, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
-import { getOnlyRow } from '../../db/query-helpers.ts';
+import { getOnlyRow, memoizeByKey } from '../../db/query-helpers.ts';
 import type { User } from '../../db/schema/accounts.ts';
 import type { Product } from '../../db/schema/catalog.ts';
 import { type Sale, saleEvents, sales } from '../../db/schema/sales.ts';
@@ -29,6 +30,31 @@ interface SaleDraft {
   now: Date;
 }
 
+/** The same for every new sale. */
+const INITIAL_COLUMNS = {
+  state: 'awaiting_payment',
+  paymentIntentId: null,
+  intentSyncDueAt: null,
+  expiryWarnedAt: null,
+  paidAt: null,
+  checkedInAt: null,
+} as const;
+
+/** Inserts a `Sale` and the first row of its timeline in one round trip. */
+const getInsertQuery = memoizeByKey((tx: Database) => {
+  const placeholders = Object.fromEntries(
+    Object.keys(getTableColumns(sales)).map((name) => [name, sql.placeholder(name)]),
+  ) as Record<keyof Sale, Placeholder>;
+  const newSale = tx
+    .$with('new_sale')
+    .as(tx.insert(sales).values({ ...placeholders, ...INITIAL_COLUMNS }));
+  return tx
+    .with(newSale)
+    .insert(saleEvents)
+    .values({ saleId: placeholders.id, type: 'created', createdAt: placeholders.createdAt })
+    .prepare('insert_sale');
+});
+
 function buildSale(draft: SaleDraft, teamId: string | null): Sale {
   const { seller, product, input, idempotencyKey, requestHash, now } = draft;
   const { expectedTotalMxn, expectedShareMxn, ...fields } = input;
@@ -36,6 +62,7 @@ function buildSale(draft: SaleDraft, teamId: string | null): Sale {
   const slotStartMs = toInstant(input.date, input.slot).getTime();
   return {
     ...fields,
+    ...INITIAL_COLUMNS,
     id: randomUUID(),
     code,
     linkToken: generateToken(),
@@ -53,13 +80,7 @@ function buildSale(draft: SaleDraft, teamId: string | null): Sale {
     priceChildMxn: product.priceChildMxn,
     totalMxn: calculateTotal(product, input),
     commissionMxn: calculateCommission(product, input),
-    state: 'awaiting_payment',
-    paymentIntentId: null,
-    intentSyncDueAt: null,
     expiresAt: new Date(Math.min(now.getTime() + LINK_LIFETIME_MS, slotStartMs)),
-    expiryWarnedAt: null,
-    paidAt: null,
-    checkedInAt: null,
     createdAt: now,
   };
 }
@@ -96,8 +117,7 @@ export async function insertSale(tx: Database, draft: SaleDraft) {
   if (sale.leadId) {
     await linkSaleToLead(tx, { leadId: sale.leadId, sellerId: seller.id, saleId: sale.id, now });
   }
-  await tx.insert(sales).values(sale);
-  await tx.insert(saleEvents).values({ saleId: sale.id, type: 'created', createdAt: now });
+  await getInsertQuery(tx).execute(sale);
   await createShares(tx, sale.id, shares);
   // A solo seller learns of the sale from the response; NOTIFY would serialize the commits.
   if (shares.length > 1) await publishSaleUpdate(tx, sale.id);
