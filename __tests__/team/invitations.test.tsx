@@ -11,7 +11,7 @@ describe('inviting', () => {
     mockTeam(TEAM);
     await renderScreen(TeamInviteScreen);
     fireEvent.changeText(await screen.findByLabelText('Email'), 'mateo@example.com');
-    fireEvent.changeText(screen.getByLabelText('Percentage for Your invitee'), percent);
+    fireEvent.changeText(screen.getByLabelText('Percentage for Invitee'), percent);
   }
 
   it("previews the owner's reduced share", async () => {

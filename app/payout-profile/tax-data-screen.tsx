@@ -1,5 +1,7 @@
 import { useStore } from '@tanstack/react-form';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { allowBlank } from '@domain/input';
 import { parseRfcFormat } from '@domain/rfc';
 import {
@@ -12,6 +14,7 @@ import {
 import { DiscardGuard } from '@/components/form/discard-guard';
 import { FormScreen } from '@/components/form/form-screen';
 import {
+  focusFirstInvalidField,
   FORM_DEFAULTS,
   showSubmitError,
   useAppForm,
@@ -47,9 +50,15 @@ function toValidRfc(input: string): string | null {
 function TaxDataForm({ profile }: { profile: PayoutProfile }) {
   const { t } = useTranslation();
   const { saveAndClose, isSaving } = useSaveAndClose(useSavePayoutProfile(), t('taxData.saved'));
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useAppForm({
     ...FORM_DEFAULTS,
     defaultValues: toFormValues(profile),
+    onSubmitInvalid({ formApi }) {
+      // The regime's picker cannot take focus, which is what scrolls a text field into view.
+      if (formApi.getFieldMeta('taxRegime')?.errors.length) scrollRef.current?.scrollToEnd();
+      else focusFirstInvalidField({ formApi });
+    },
     onSubmit: ({ value, formApi }) =>
       saveAndClose(value, (error) => showSubmitError(formApi, error)),
   });
@@ -61,6 +70,7 @@ function TaxDataForm({ profile }: { profile: PayoutProfile }) {
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       header={<ScreenHeader title={t('taxData.title')} />}
       footer={<Button label={t('taxData.save')} isPending={isSaving} onPress={form.handleSubmit} />}
     >
@@ -79,7 +89,6 @@ function TaxDataForm({ profile }: { profile: PayoutProfile }) {
           </ListGroup>
         )}
       </form.Field>
-      {values.wantsCfdi && <MissingCfdiBanner missingFields={listMissingCfdiFields(values)} />}
       <Text color="textSecondary">{t('taxData.instructions')}</Text>
       <form.AppField name="rfc" validators={validateWith(allowBlank(parseRfcFormat))}>
         {(field) => (
@@ -122,6 +131,7 @@ function TaxDataForm({ profile }: { profile: PayoutProfile }) {
           />
         )}
       </form.AppField>
+      {values.wantsCfdi && <MissingCfdiBanner missingFields={listMissingCfdiFields(values)} />}
       <DiscardGuard hasUnsavedInput={isEdited && !isSaving} />
     </FormScreen>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { sumSplitPercents } from '@domain/split';
 import { DiscardGuard } from '@/components/form/discard-guard';
 import { FormScreen } from '@/components/form/form-screen';
@@ -20,8 +21,9 @@ import { getErrorMessage } from '@/utils/error-message';
 import { getMemberPercent } from '@/utils/team-splits';
 import { showToast } from '@/utils/toast';
 
-/** A longer list would push the total off the screen, so the footer shows it instead. */
+/** A longer list or a shorter window would hide the total, so the footer shows it instead. */
 const MAX_MEMBERS_ABOVE_TOTAL = 3;
+const MIN_WINDOW_HEIGHT = 700;
 
 function SplitsForm({ team }: { team: Team }) {
   const { t } = useTranslation();
@@ -37,7 +39,9 @@ function SplitsForm({ team }: { team: Team }) {
     (split) => split.splitPercent !== getMemberPercent(team, split.userId),
   );
   const totalPercent = sumSplitPercents(splits);
-  const isTotalInFooter = splits.length > MAX_MEMBERS_ABOVE_TOTAL;
+  const windowHeight = useWindowDimensions().height;
+  const isTotalInFooter =
+    splits.length > MAX_MEMBERS_ABOVE_TOTAL || windowHeight < MIN_WINDOW_HEIGHT;
 
   function submitSplits() {
     const showRefusal = (message: string) =>

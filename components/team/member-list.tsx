@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { Pill } from '@/components/ui/pill';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Team, TeamMember } from '@/store/api/team';
@@ -23,12 +22,13 @@ export function MemberList({ team, onSelect }: MemberListProps) {
         const isOwner = member.userId === team.ownerId;
         const row = (
           <SplitRow split={member} index={index}>
-            <Row>
-              <Pill
-                tone={isOwner ? 'primary' : 'success'}
-                label={t(isOwner ? 'team.owner' : 'team.active')}
-              />
-              <Text variant="heading">{`${member.splitPercent}%`}</Text>
+            <Row gap="xs">
+              <Column align="flex-end">
+                <Text variant="heading">{`${member.splitPercent}%`}</Text>
+                <Text variant="chip" color={isOwner ? 'primaryText' : 'success'}>
+                  {t(isOwner ? 'team.owner' : 'team.active')}
+                </Text>
+              </Column>
               {onSelect && (
                 <Icon
                   name="ellipsis-vertical"

@@ -78,7 +78,6 @@ export function OwnerSheets({ team, openSheet, member, onChange }: OwnerSheetsPr
         isOpen={openSheet === 'transfer'}
         title={t('team.manage.transferTitle', { name })}
         message={t('team.manage.transferMessage', {
-          name,
           percent: getMemberPercent(team, team.ownerId),
         })}
         confirmLabel={t('team.manage.transfer')}

@@ -92,9 +92,14 @@ export function PendingInvitations({ team }: { team: Team }) {
       />
       <OptionSheet
         isOpen={openSheet === 'menu'}
-        title={selected.email}
+        title={t('team.pending.menuTitle')}
         options={[
-          { value: 'resend', title: t('team.pending.resend'), icon: 'paper-plane' },
+          {
+            value: 'resend',
+            title: t('team.pending.resend'),
+            subtitle: selected.email,
+            icon: 'paper-plane',
+          },
           {
             value: 'revoke',
             title: t('team.pending.revoke'),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
-import { colors, fonts, sizes, typography } from '@/constants/theme';
+import { colors, fonts, radii, sizes, typography } from '@/constants/theme';
 
 const STEP_PERCENT = 5;
 /** Three digits at this scale still fit the input's fixed width. */
@@ -20,6 +20,7 @@ interface PercentStepperProps {
 export function PercentStepper({ name, percent, onChange }: PercentStepperProps) {
   const { t } = useTranslation();
   const [isEmptied, setEmptied] = useState(false);
+  const [isFocused, setFocused] = useState(false);
   const label = t('team.splits.percentLabel', { name });
 
   function handleChangeText(text: string) {
@@ -40,14 +41,15 @@ export function PercentStepper({ name, percent, onChange }: PercentStepperProps)
       <View style={styles.value}>
         <TextInput
           aria-label={label}
-          value={isEmptied && percent === 0 ? '' : String(percent)}
+          value={isFocused && isEmptied && percent === 0 ? '' : String(percent)}
           keyboardType="number-pad"
           returnKeyType="done"
           selectTextOnFocus
           maxFontSizeMultiplier={MAX_DIGIT_SCALE}
           onChangeText={handleChangeText}
-          onBlur={() => setEmptied(false)}
-          style={styles.input}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[styles.input, isFocused && styles.focused]}
         />
         <Text
           variant="label"
@@ -65,14 +67,18 @@ export function PercentStepper({ name, percent, onChange }: PercentStepperProps)
 const styles = StyleSheet.create({
   value: { justifyContent: 'center' },
   input: {
-    width: 54,
+    width: 56,
     height: sizes.touchTarget,
     padding: 0,
-    paddingRight: 20,
+    paddingRight: 22,
     color: colors.text,
     fontFamily: fonts.semibold,
     fontSize: typography.label.fontSize,
     textAlign: 'right',
+    borderRadius: radii.input,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
+  focused: { boxShadow: `inset 0 0 0 2px ${colors.primary}` },
   percentSign: { position: 'absolute', left: 34, pointerEvents: 'none' },
 });

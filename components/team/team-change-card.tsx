@@ -31,7 +31,7 @@ export function TeamChangeCard({ change }: { change: TeamChange }) {
   const formatName = (name: string) => name || t('team.formerPartner');
   return (
     <Card>
-      <Row gap="md" accessible>
+      <Row gap="md" accessible tabIndex={0}>
         <IconBadge {...BADGES[change.type]} size={40} />
         <Column fill>
           <Text weight="semibold">

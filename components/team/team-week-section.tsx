@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatMoney } from '@domain/money';
 import { Amount } from '@/components/ui/amount';
 import { Banner } from '@/components/ui/banner';
@@ -8,6 +9,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonCards } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { colors, radii } from '@/constants/theme';
 import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { type TeamWeek, useTeamWeek } from '@/store/api/team';
@@ -21,11 +23,16 @@ function WeekTotals({ week }: { week: TeamWeek }) {
   const period = `${formatDate(week.periodStart, 'dayMonth')} – ${formatDate(week.periodEnd, 'dayMonth')}`;
   return (
     <ListGroup>
-      <ListRow
-        title={t('team.week.commission')}
-        subtitle={`${t('team.week.saleCount', { count: week.saleCount })} · ${period}`}
-        accessory={<Amount amountMxn={week.commissionMxn} />}
-      />
+      <Column accessible style={styles.total}>
+        <Text weight="medium" color="success">
+          {t('team.week.commission')}
+        </Text>
+        <Amount amountMxn={week.commissionMxn} variant="display" color="success" />
+        <Text
+          variant="caption"
+          color="success"
+        >{`${t('team.week.saleCount', { count: week.saleCount })} · ${period}`}</Text>
+      </Column>
       {week.members.map(({ userId, name, saleCount, commissionMxn, shareMxn }) => (
         <ListRow
           key={userId}
@@ -81,3 +88,12 @@ export function TeamWeekSection({ teamId }: { teamId: string }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  total: {
+    padding: 14,
+    borderTopLeftRadius: radii.card - 1,
+    borderTopRightRadius: radii.card - 1,
+    backgroundColor: colors.successTint,
+  },
+});

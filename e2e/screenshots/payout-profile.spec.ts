@@ -47,6 +47,7 @@ test('tax data', async ({ app, server, capture }) => {
   await app.setOffline(false);
   await app.navigate('TaxData');
   await app.page.getByRole('switch').click();
+  await app.page.mouse.wheel(0, 1000);
   await capture('tax-data-missing');
 
   const rfcInput = app.getInput(app.translate('taxData.rfc'));
