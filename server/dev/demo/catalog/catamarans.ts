@@ -121,7 +121,7 @@ export const CATAMARANS = {
     cutoffMinutes: 1440,
     slotCapacity: 10,
     durationMinutes: 240,
-    closedDayOffsets: [80, 81, 82],
+    closedDayOffsets: [95, 96, 97],
     languages: ['es', 'en'],
     tags: ['groups', 'couples', 'families'],
     partnerTypes: ['concierge', 'agency', 'sales_team'],

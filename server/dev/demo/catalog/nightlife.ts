@@ -76,7 +76,7 @@ export const NIGHTLIFE = {
     operatingDaysOfWeek: [3, 4, 5, 6, 7],
     cutoffMinutes: 60,
     slotCapacity: 48,
-    closedDayOffsets: [84, 85],
+    closedDayOffsets: [101, 102],
     durationMinutes: 120,
     languages: ['es', 'en'],
     tags: ['adults_only', 'couples', 'groups', 'wheelchair_access'],
