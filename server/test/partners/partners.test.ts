@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { auditEntries } from '../../src/db/schema/audit.ts';
 import { MINUTE_MS } from '../../src/domain/calendar.ts';
-import { createTestOperator, createTestPartner, createTestProduct } from '../support/factories.ts';
+import { createTestOperator, createTestPartner } from '../support/factories.ts';
 import { createTestApplicant } from '../support/identity-factories.ts';
-import { buildSaleBody, createTestSale } from '../support/sale-factories.ts';
+import { buildSaleBody, createTestSale, postSale } from '../support/sale-factories.ts';
 import { connectTestSocket } from '../support/test-socket.ts';
 import { useTestServer } from '../support/use-test-server.ts';
 
@@ -80,12 +80,8 @@ describe('suspension', () => {
 
   it('stops the partner from selling', async () => {
     const { partner, changeStatus } = await arrangeSuspension();
-    const product = await createTestProduct(server);
     await changeStatus('suspend');
-    const response = await partner.api
-      .post('/sales')
-      .set('Idempotency-Key', randomUUID())
-      .send(buildSaleBody(server, { productId: product.id }));
+    const response = await postSale(partner, await buildSaleBody(server));
     expect(response.body.code).toBe('account_suspended');
   });
 

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { parseName } from '@domain/input';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { FormScreen } from '@/components/form/form-screen';
+import { FORM_DEFAULTS, useAppForm, validateWith } from '@/components/form/use-app-form';
+import { NAME_INPUT_PROPS } from '@/components/onboarding/name-input-props';
+import { StepHeader } from '@/components/onboarding/step-header';
+import { ZoneField } from '@/components/onboarding/zone-field';
+import { Button } from '@/components/ui/button';
+import { PageTitle } from '@/components/ui/page-title';
+import { useSignOut } from '@/store/api/account';
+import { useZones } from '@/store/api/catalog';
+
+export function AboutYouScreen({ navigation }: ScreenProps<'AboutYou'>) {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  const { data: zones = [] } = useZones();
+  const form = useAppForm({
+    ...FORM_DEFAULTS,
+    defaultValues: { name: '', zone: '' },
+    onSubmit: ({ value }) => navigation.navigate('PartnerType', value),
+  });
+  // Without zones to choose from, the partner continues and sets one in Profile later.
+  const validateZone = ({ value }: { value: string }) =>
+    value === '' && zones.length > 0 ? t('onboarding.zoneRequired') : undefined;
+
+  return (
+    <FormScreen
+      header={
+        <StepHeader stepNumber={1}>
+          <Button
+            variant="text"
+            label={t('onboarding.exit')}
+            accessibilityLabel={t('common.signOut')}
+            isDisabled={signOut.isPending}
+            onPress={signOut.mutate}
+          />
+        </StepHeader>
+      }
+      footer={<Button label={t('common.continue')} onPress={form.handleSubmit} />}
+    >
+      <PageTitle title={t('onboarding.aboutTitle')} subtitle={t('onboarding.aboutMessage')} />
+      <form.AppField name="name" validators={validateWith(parseName)}>
+        {(field) => (
+          <field.TextField
+            {...NAME_INPUT_PROPS}
+            label={t('onboarding.name')}
+            hint={t('onboarding.nameHint')}
+          />
+        )}
+      </form.AppField>
+      <form.Field name="zone" validators={{ onSubmit: validateZone }}>
+        {({ state, handleChange }) => (
+          <ZoneField value={state.value} error={state.meta.errors[0]} onChange={handleChange} />
+        )}
+      </form.Field>
+    </FormScreen>
+  );
+}

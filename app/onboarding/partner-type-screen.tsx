@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PartnerType } from '@domain/partner';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { PartnerTypeGrid } from '@/components/onboarding/partner-type-grid';
+import { StepHeader } from '@/components/onboarding/step-header';
+import { Button } from '@/components/ui/button';
+import { FieldError } from '@/components/ui/field';
+import { PageTitle } from '@/components/ui/page-title';
+import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { useUpdateMe } from '@/store/api/account';
+
+/** Saving ends the onboarding stage; the navigator then opens the third step over the catalog. */
+export function PartnerTypeScreen({ route }: ScreenProps<'PartnerType'>) {
+  const { t } = useTranslation();
+  const { name, zone } = route.params;
+  const updateMe = useUpdateMe();
+  const [partnerType, setPartnerType] = useState<PartnerType | null>(null);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  function saveProfile() {
+    setHasSubmitted(true);
+    if (partnerType) updateMe.mutate({ name, partnerType, zone: zone || undefined });
+  }
+
+  return (
+    <Screen>
+      <StepHeader stepNumber={2} />
+      <ScreenScrollView>
+        <PageTitle title={t('onboarding.typeTitle')} subtitle={t('onboarding.typeMessage')} />
+        <PartnerTypeGrid value={partnerType} onChange={setPartnerType} />
+      </ScreenScrollView>
+      <ScreenFooter>
+        {partnerType && (
+          <Text variant="caption" color="neutral" align="center" aria-live="polite">
+            {t(`onboarding.types.${partnerType}.benefit`)}
+          </Text>
+        )}
+        {hasSubmitted && !partnerType && <FieldError error={t('onboarding.typeRequired')} />}
+        <Button label={t('common.continue')} isPending={updateMe.isPending} onPress={saveProfile} />
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { parseName } from '@domain/input';
+import type { ScreenProps } from '@/app/navigation/routes';
+import { DiscardGuard } from '@/components/form/discard-guard';
+import { FormScreen } from '@/components/form/form-screen';
+import { FORM_DEFAULTS, useAppForm, validateWith } from '@/components/form/use-app-form';
+import { NAME_INPUT_PROPS } from '@/components/onboarding/name-input-props';
+import { ZoneField } from '@/components/onboarding/zone-field';
+import { PartnerTypeField } from '@/components/profile/partner-type-field';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { OfflineBanner } from '@/components/ui/offline-banner';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { usePartnerType } from '@/hooks/use-partner-type';
+import { useMe, useUpdateMe } from '@/store/api/account';
+import { invalidateQueryRoots } from '@/store/query-client';
+import { showToast } from '@/utils/toast';
+
+export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
+  const { t } = useTranslation();
+  const { name, zone, email } = useMe();
+  const partnerType = usePartnerType();
+  const { mutate: updateMe, isPending, isSuccess } = useUpdateMe();
+  const form = useAppForm({
+    ...FORM_DEFAULTS,
+    defaultValues: { name, partnerType, zone: zone ?? '' },
+    onSubmit: ({ value }) =>
+      updateMe(
+        { ...value, zone: value.zone || undefined },
+        {
+          onSuccess() {
+            showToast({ tone: 'success', title: t('profile.saved') });
+            void invalidateQueryRoots('getting-started', 'personal-page', 'team');
+          },
+        },
+      ),
+  });
+
+  // Leaves only after the render that turns the discard guard off.
+  useEffect(() => {
+    if (isSuccess) navigation.goBack();
+  }, [isSuccess, navigation]);
+
+  return (
+    <FormScreen
+      header={<ScreenHeader title={t('profile.edit')} />}
+      footer={<Button label={t('common.save')} isPending={isPending} onPress={form.handleSubmit} />}
+    >
+      <OfflineBanner />
+      <form.AppField name="name" validators={validateWith(parseName)}>
+        {(field) => (
+          <field.TextField
+            {...NAME_INPUT_PROPS}
+            label={t('onboarding.name')}
+            hint={t('onboarding.nameHint')}
+          />
+        )}
+      </form.AppField>
+      <form.Field name="partnerType">
+        {({ state, handleChange }) => (
+          <PartnerTypeField value={state.value} onChange={handleChange} />
+        )}
+      </form.Field>
+      <form.Field name="zone">
+        {({ state, handleChange }) => <ZoneField value={state.value} onChange={handleChange} />}
+      </form.Field>
+      <Banner tone="neutral" icon="mail-outline" message={t('profile.signedInAs', { email })} />
+      <form.Subscribe selector={(state) => state.isDefaultValue}>
+        {(isDefaultValue) => <DiscardGuard hasUnsavedInput={!isDefaultValue && !isSuccess} />}
+      </form.Subscribe>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,109 @@
+import { MINUTE_MS } from '../../server/src/domain/calendar.ts';
+import { checkInTestSale } from '../../server/test/support/check-in-factories.ts';
+import {
+  createTestPartner,
+  createTestProduct,
+  signInTestPartner,
+} from '../../server/test/support/factories.ts';
+import { createTestSale, payTestSale } from '../../server/test/support/sale-factories.ts';
+import { createTestTeam } from '../../server/test/support/team-factories.ts';
+import { test } from '../support/fixtures.ts';
+
+const NAMES = { en: 'Valeria Ríos', es: 'María Guadalupe Hernández de la Torre' };
+
+test('profile', async ({ app, server, capture }) => {
+  for (const zone of ['Cancún', 'Playa del Carmen', 'Tulum']) {
+    await createTestProduct(server, { zone });
+  }
+  const { owner } = await createTestTeam(server);
+  await owner.api.patch('/me').send({ name: NAMES[app.locale], locale: app.locale });
+  await owner.api.put('/payout-profile').send({
+    clabe: '012691001234567715',
+    wantsCfdi: true,
+    taxLegalName: 'Valeria Ríos Canul',
+    taxRegime: '612',
+    taxPostalCode: '77500',
+  });
+  await app.open(owner);
+  await app.openTab('Profile');
+  await app.getText(/BBVA/).waitFor();
+  await capture('profile');
+
+  await app.getButton(app.translate('profile.language')).click();
+  await capture('profile-language');
+  await app.getButton(app.translate('common.close')).click();
+  await app.page.mouse.wheel(0, 2000);
+  await capture('profile-end');
+  await app.getButton(app.translate('common.signOut')).click();
+  await capture('profile-sign-out');
+  await app.getButton(app.translate('common.close')).click();
+
+  await app.navigate('EditProfile');
+  await capture('profile-edit');
+  await app.getButton(app.translate('profile.partnerType')).click();
+  await capture('profile-edit-type');
+  await app.getButton(app.translate('common.close')).click();
+
+  await app.navigate('Help');
+  await app.getButton(app.translate('help.questions.refund.question')).click();
+  await app.page.mouse.wheel(0, 2000);
+  await capture('profile-help-end');
+});
+
+test('profile states', async ({ app, server, capture }) => {
+  const accounts = {
+    unverified: { kycState: 'none', partnerType: 'guide' },
+    pending: { kycState: 'pending', partnerType: 'creator' },
+    rejected: { kycState: 'rejected', partnerType: 'sales_team', zone: 'Playa del Carmen' },
+    suspended: { suspendedAt: server.clock.getTime() },
+  } as const;
+  for (const [stateName, account] of Object.entries(accounts)) {
+    await app.open(await createTestPartner(server, { ...account, locale: app.locale }));
+    await app.openTab('Profile');
+    await capture(`profile-state-${stateName}`);
+  }
+  await app.setOffline(true);
+  await capture('profile-state-offline');
+});
+
+test('account deletion', async ({ app, server, capture }) => {
+  const { owner } = await createTestTeam(server);
+  const sale = await createTestSale(server, owner);
+  await payTestSale(server, sale);
+  await checkInTestSale(server, sale);
+  const blockedPartner = await signInTestPartner(server, owner);
+  await createTestSale(server, blockedPartner);
+  await app.open(blockedPartner);
+  const restoreBlockers = await app.breakRoute('/me/deletion-blockers', 'error');
+  await app.navigate('DeleteAccount');
+  const retryButton = app.getButton(app.translate('common.retry'));
+  await retryButton.waitFor();
+  await capture('deletion-error');
+  await restoreBlockers();
+  await retryButton.click();
+  await app.getText(app.translate('accountDeletion.blockedTitle')).waitFor();
+  await capture('deletion-blocked');
+
+  const partner = await createTestPartner(server, { locale: app.locale });
+  server.clock.advance(20 * MINUTE_MS);
+  await app.open(partner);
+  await app.navigate('DeleteAccount');
+  await app.getText(app.translate('accountDeletion.readyTitle')).waitFor();
+  await capture('deletion-ready');
+  await app.getButton(app.translate('accountDeletion.action')).click();
+  await capture('deletion-confirmation');
+  await app.getButton(app.translate('accountDeletion.confirm')).click();
+  const codeInput = app.getInput(app.translate('auth.codeLabel'));
+  await codeInput.waitFor();
+  await capture('deletion-code');
+  await codeInput.fill(server.inbox.getLatestCode(partner.email));
+  await app.getText(app.translate('accountDeletion.deleted')).waitFor();
+  await capture('deletion-done');
+});
+
+test('legal pages', async ({ app, server, capture }) => {
+  for (const pageName of ['terms', 'privacy', 'delete-account']) {
+    await app.page.goto(`${server.url}/${pageName}?lang=${app.locale}`);
+    await capture(`legal-${pageName}`, { fullPage: true });
+  }
+});
