@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Column } from '@/components/ui/stack';
 import { PayoutLineRow } from '@/components/wallet/line-row';
+import { PayoutSubtotals } from '@/components/wallet/payout-subtotals';
 import { PayoutSummary } from '@/components/wallet/payout-summary';
 import { LinesSkeleton } from '@/components/wallet/wallet-skeletons';
 import { spacing } from '@/constants/theme';
@@ -72,7 +73,10 @@ export function PayoutScreen({ route }: ScreenProps<'Payout'>) {
           <Column gap="lg" style={styles.header}>
             <OfflineBanner query={query} />
             <PayoutSummary payout={payout} />
-            <SectionHeader title={t('wallet.payout.included')} />
+            <Column gap="xs">
+              <SectionHeader title={t('wallet.payout.included')} />
+              <PayoutSubtotals lines={payout.lines} />
+            </Column>
           </Column>
         }
       />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/banner';
 import { PagedList } from '@/components/ui/paged-list';
-import { Text } from '@/components/ui/text';
 import { type Payout, usePayouts, type Wallet } from '@/store/api/wallet';
 import { invalidateQueryRoots } from '@/store/query-client';
 import { PayoutRow } from './payout-row';
@@ -36,7 +36,7 @@ export function WalletList({ wallet, isRefetchError }: WalletListProps) {
       renderItem={renderPayout}
       header={<WalletSummary wallet={wallet} />}
       skeleton={<RowsSkeleton />}
-      emptyState={<Text color="textSecondary">{t('wallet.noHistory')}</Text>}
+      emptyState={<Banner tone="neutral" icon="receipt-outline" message={t('wallet.noHistory')} />}
     />
   );
 }
