@@ -1,5 +1,5 @@
 import { type AnyFormApi, createFormHook } from '@tanstack/react-form';
-import type { Parser } from '@domain/input';
+import type { ParseResult } from '@domain/input';
 import { ApiError } from '@/store/api/api-error';
 import { getErrorMessage, getFieldErrorMessage } from '@/utils/error-message';
 import { showToast } from '@/utils/toast';
@@ -27,9 +27,9 @@ export const FORM_DEFAULTS = {
 };
 
 /** A field's `validators` from a domain parser. The error shows on submit and clears on the next edit. */
-export function validateWith(parse: Parser<unknown>) {
+export function validateWith<Input>(parse: (input: Input) => ParseResult<unknown>) {
   return {
-    onSubmit({ value }: { value: string }) {
+    onSubmit({ value }: { value: Input }) {
       const result = parse(value);
       return 'errorCode' in result ? getFieldErrorMessage(result.errorCode) : undefined;
     },

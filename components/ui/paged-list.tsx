@@ -9,6 +9,7 @@ import { type GroupedRow, groupRows } from '@/utils/group-rows';
 import { Button } from './button';
 import { OfflineBanner } from './offline-banner';
 import { type PlaceholderQuery, QueryPlaceholder } from './query-placeholder';
+import { ScreenScrollView } from './screen';
 import { Column } from './stack';
 import { Text } from './text';
 
@@ -30,7 +31,9 @@ interface PagedListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   /** Neighbouring items with the same heading form a group. */
   getHeading?: (item: Item) => string;
-  /** Scrolls with the list. */
+  /** Headings that are shown in the warning colour. */
+  urgentHeadings?: string[];
+  /** Scrolls with the list. It mounts again when the list empties, so it must hold no input. */
   header?: ReactNode;
   skeleton: ReactNode;
   emptyState: ReactNode;
@@ -46,6 +49,7 @@ export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
   getHeading,
+  urgentHeadings,
   header,
   skeleton,
   emptyState,
@@ -64,18 +68,27 @@ export function PagedList<Item extends { id: string }>({
           role="heading"
           variant="caption"
           weight="semibold"
-          color="textSecondary"
+          color={urgentHeadings?.includes(row.heading) ? 'warning' : 'textSecondary'}
           style={styles.heading}
         >
           {row.heading}
         </Text>
       ),
-    [renderItem],
+    [renderItem, urgentHeadings],
   );
   const loadNextPage = () => {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
   };
 
+  if (rows.length === 0) {
+    return (
+      <ScreenScrollView onRefresh={onRefresh ?? query.refetch}>
+        {query.data && <OfflineBanner query={query} />}
+        {header}
+        {query.data ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />}
+      </ScreenScrollView>
+    );
+  }
   return (
     <FlashList
       data={rows}
@@ -90,12 +103,9 @@ export function PagedList<Item extends { id: string }>({
       onEndReached={loadNextPage}
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
-          {query.data && <OfflineBanner query={query} />}
+          <OfflineBanner query={query} />
           {header}
         </Column>
-      }
-      ListEmptyComponent={
-        <>{query.data ? emptyState : <QueryPlaceholder query={query} skeleton={skeleton} />}</>
       }
       ListFooterComponent={
         <>

@@ -1,0 +1,69 @@
+import englishNames from 'i18n-iso-countries/langs/en.json';
+import spanishNames from 'i18n-iso-countries/langs/es.json';
+import { type CountryCode, getCountries, getCountryCallingCode } from 'libphonenumber-js';
+import type { Locale, Localized } from '@domain/locale';
+import { normalizeSearchText, splitSearchTerms } from '@domain/text';
+
+export interface Country {
+  code: CountryCode;
+  name: string;
+  /** With its plus sign. */
+  callingCode: string;
+}
+
+/** Each country has one name or several, the usual one first. */
+const NAMES: Localized<Record<string, string | string[]>> = {
+  es: spanishNames.countries,
+  en: englishNames.countries,
+};
+
+/** Where most of Cancún's visitors come from. */
+const FREQUENT_COUNTRIES: CountryCode[] = [
+  'US',
+  'MX',
+  'CA',
+  'GB',
+  'AR',
+  'CO',
+  'ES',
+  'BR',
+  'FR',
+  'DE',
+];
+
+// prettier-ignore
+const SPANISH_SPEAKING_COUNTRIES: CountryCode[] = [
+  'AR', 'BO', 'CL', 'CO', 'CR', 'CU', 'DO', 'EC', 'ES', 'GQ', 'GT', 'HN', 'MX', 'NI', 'PA', 'PE', 'PR', 'PY', 'SV', 'UY', 'VE',
+];
+
+const listNames = (code: CountryCode, locale: Locale) => [NAMES[locale][code] ?? []].flat();
+
+function getRank(code: CountryCode): number {
+  return FREQUENT_COUNTRIES.includes(code)
+    ? FREQUENT_COUNTRIES.indexOf(code)
+    : FREQUENT_COUNTRIES.length;
+}
+
+/** Matches a name in either language, the ISO code or the calling code. Frequent countries come first. */
+export function searchCountries(query: string, locale: Locale): Country[] {
+  const terms = splitSearchTerms(query);
+  return getCountries()
+    .flatMap((code) => {
+      const [name] = listNames(code, locale);
+      const callingCode = `+${getCountryCallingCode(code)}`;
+      const searchText = normalizeSearchText(
+        [code, callingCode, ...listNames(code, 'es'), ...listNames(code, 'en')].join(' '),
+      );
+      return name && terms.every((term) => searchText.includes(term))
+        ? [{ code, name, callingCode }]
+        : [];
+    })
+    .sort(
+      (left, right) =>
+        getRank(left.code) - getRank(right.code) || left.name.localeCompare(right.name),
+    );
+}
+
+export function getCountryLocale(code: CountryCode): Locale {
+  return SPANISH_SPEAKING_COUNTRIES.includes(code) ? 'es' : 'en';
+}
