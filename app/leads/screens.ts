@@ -1,3 +1,5 @@
+import { LeadScreen } from './lead-screen';
+
 export type LeadParams = { Lead: { leadId: string } };
 
-export const leadScreens = {};
+export const leadScreens = { Lead: LeadScreen };

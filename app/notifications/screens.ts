@@ -1,3 +1,9 @@
+import { NotificationSettingsScreen } from './notification-settings-screen';
+import { NotificationsScreen } from './notifications-screen';
+
 export type NotificationParams = { Notifications: undefined; NotificationSettings: undefined };
 
-export const notificationScreens = {};
+export const notificationScreens = {
+  Notifications: NotificationsScreen,
+  NotificationSettings: NotificationSettingsScreen,
+};

@@ -7,6 +7,7 @@ import { addNote } from './add-note.ts';
 import { countLeads } from './count-leads.ts';
 import { deleteNote } from './delete-note.ts';
 import { getLead } from './get-lead.ts';
+import { getProductName } from './get-product-name.ts';
 import { listLeads } from './list-leads.ts';
 import { recordContact } from './record-contact.ts';
 import {
@@ -101,5 +102,14 @@ export const leadRoutes = [
       await deleteNote(dependencies, key, params.noteId);
       return getLead(dependencies, key, locale);
     },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/products/:id/name',
+    summary: "An active product's name in each language, for a message to a lead",
+    access: 'partner',
+    params: idParamsSchema,
+    response: z.object({ es: z.string(), en: z.string() }),
+    handle: ({ dependencies, params }) => getProductName(dependencies, params.id),
   }),
 ];

@@ -16,6 +16,8 @@ export const notificationSchema = z
   })
   .meta({ id: 'Notification' });
 
-export const notificationSettingsSchema = z
-  .record(notificationKindSchema, z.boolean())
-  .meta({ id: 'NotificationSettings', description: 'Whether each kind is also sent as a push' });
+export const notificationSettingsSchema = z.record(notificationKindSchema, z.boolean()).meta({
+  id: 'NotificationSettings',
+  description: 'Whether each kind is also sent as a push',
+  required: NOTIFICATION_KINDS,
+});

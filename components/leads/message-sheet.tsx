@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LOCALES } from '@domain/locale';
+import { getFirstName } from '@domain/text';
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Sheet } from '@/components/ui/sheet';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { colors, radii, spacing } from '@/constants/theme';
+import type { Product } from '@/store/api/catalog';
+import type { Lead } from '@/store/api/leads';
+import { getDefaultTemplate, TEXT_TEMPLATES, useContactLead } from './use-contact-lead';
+import { useProductMessage } from './use-product-message';
+
+interface MessageSheetProps {
+  lead: Lead;
+  /** Each gets a template of its own. */
+  products: Product[];
+  initialProductId?: string;
+  onClose: () => void;
+}
+
+export function MessageSheet({ lead, products, initialProductId, onClose }: MessageSheetProps) {
+  const { t } = useTranslation();
+  const { buildMessage, sendWhatsApp, sendSms } = useContactLead(lead);
+  const [locale, setLocale] = useState(lead.locale);
+  const [template, setTemplate] = useState(getDefaultTemplate(lead));
+  const [productId, setProductId] = useState(initialProductId);
+  const product = products.find(({ id }) => id === productId);
+  const productMessage = useProductMessage(lead, product, locale);
+  const text = productMessage.text ?? buildMessage(template, locale);
+
+  const sendWith = (send: (text: string) => Promise<void>) => {
+    onClose();
+    void send(text);
+  };
+
+  return (
+    <Sheet
+      isOpen
+      title={t('leads.message.title', { name: getFirstName(lead.name) })}
+      onClose={onClose}
+    >
+      <Row wrap role="radiogroup" aria-label={t('leads.message.choose')} style={styles.templates}>
+        {TEXT_TEMPLATES.map((name) => (
+          <Chip
+            key={name}
+            label={t(`leads.message.${name}`)}
+            isSelected={!product && name === template}
+            onPress={() => {
+              setTemplate(name);
+              setProductId(undefined);
+            }}
+          />
+        ))}
+        {products.map(({ id, name }) => (
+          <Chip
+            key={id}
+            icon="pricetag-outline"
+            label={name}
+            isSelected={id === productId}
+            onPress={() => setProductId(id)}
+          />
+        ))}
+      </Row>
+      <View style={styles.preview}>
+        <Text style={styles.bubble}>{text}</Text>
+        <Text variant="caption" color="textSecondary" align="right">
+          {t('leads.message.editHint')}
+        </Text>
+      </View>
+      <SegmentedControl
+        label={t('leads.message.language')}
+        options={LOCALES.map((value) => ({ value, label: t(`languages.${value}`) }))}
+        value={locale}
+        onChange={setLocale}
+      />
+      <Button
+        icon="logo-whatsapp"
+        label={t('leads.message.openWhatsApp')}
+        isPending={productMessage.isLoading}
+        onPress={() => sendWith(sendWhatsApp)}
+      />
+      <Button
+        variant="text"
+        label={t('leads.message.sendSms')}
+        isDisabled={productMessage.isLoading}
+        onPress={() => sendWith(sendSms)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  templates: { rowGap: 0 },
+  preview: { gap: spacing.xs, paddingLeft: spacing.xxl },
+  bubble: {
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderBottomRightRadius: spacing.xs,
+    backgroundColor: colors.primaryTint,
+  },
+});

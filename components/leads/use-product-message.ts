@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import type { Locale } from '@domain/locale';
+import { formatCustomerMoney } from '@domain/money';
+import { getFirstName } from '@domain/text';
+import type { Product } from '@/store/api/catalog';
+import { type Lead, useProductName } from '@/store/api/leads';
+
+/** The message that recommends `product`. Offline it keeps the name in the partner's language. */
+export function useProductMessage(lead: Lead, product: Product | undefined, locale: Locale) {
+  const { t } = useTranslation();
+  const { data: productName, isLoading } = useProductName(product?.id);
+  const text =
+    product &&
+    t('leads.templates.product', {
+      lng: locale,
+      name: getFirstName(lead.name),
+      productName: productName?.[locale] ?? product.name,
+      price: formatCustomerMoney(product.priceAdultMxn),
+      url: `${product.pageUrl}?lang=${locale}`,
+    });
+  return { text, isLoading };
+}

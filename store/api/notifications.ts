@@ -1,0 +1,82 @@
+import { queryOptions, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import type { NotificationKind } from '@domain/notification';
+import { invalidateQueryRoots, PERSISTED, queryClient } from '../query-client';
+import { api, type Schemas } from './client';
+import { CURSOR_PAGING, joinPages } from './paging';
+
+export type Notification = Schemas['Notification'];
+
+export function refreshNotifications(): Promise<void> {
+  return invalidateQueryRoots('notifications');
+}
+
+export function useNotifications() {
+  return useInfiniteQuery({
+    queryKey: ['notifications', 'list'],
+    queryFn: ({ pageParam }) => api.get('/notifications', { query: { cursor: pageParam } }),
+    select: joinPages<Notification>,
+    ...CURSOR_PAGING,
+    ...PERSISTED,
+  });
+}
+
+export function useUnreadCount(): number {
+  const { data } = useQuery({
+    queryKey: ['notifications', 'unread-count'],
+    queryFn: () => api.get('/notifications/unread-count'),
+    ...PERSISTED,
+  });
+  return data?.unreadCount ?? 0;
+}
+
+export function fetchNotification(notificationId: string): Promise<Notification> {
+  return api.get('/notifications/{id}', { path: { id: notificationId } });
+}
+
+/** A failure shows no message: the notification simply stays unread. */
+export function useMarkNotificationRead() {
+  return useMutation({
+    mutationFn: (id: string) => api.post('/notifications/{id}/read', { path: { id } }),
+    onSuccess: refreshNotifications,
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useMarkAllNotificationsRead() {
+  return useMutation({
+    mutationFn: () => api.post('/notifications/read-all'),
+    onSuccess: refreshNotifications,
+  });
+}
+
+const settingsQueryOptions = queryOptions({
+  queryKey: ['notification-settings'],
+  queryFn: () => api.get('/notification-settings'),
+  ...PERSISTED,
+});
+
+export function useNotificationSettings() {
+  return useQuery(settingsQueryOptions);
+}
+
+function setCachedSetting(kind: NotificationKind, isPushEnabled: boolean): void {
+  queryClient.setQueryData(
+    settingsQueryOptions.queryKey,
+    (settings) => settings && { ...settings, [kind]: isPushEnabled },
+  );
+}
+
+/** The switch moves at once, and moves back if the save fails. */
+export function useSaveNotificationSetting() {
+  return useMutation({
+    mutationFn: ({ kind, isPushEnabled }: { kind: NotificationKind; isPushEnabled: boolean }) =>
+      api.put('/notification-settings/{kind}', { path: { kind }, body: { isPushEnabled } }),
+    // Saves run in order, so the last tap is the one that the server keeps.
+    scope: { id: 'notification-settings' },
+    async onMutate({ kind, isPushEnabled }) {
+      await queryClient.cancelQueries(settingsQueryOptions);
+      setCachedSetting(kind, isPushEnabled);
+    },
+    onError: (_error, { kind, isPushEnabled }) => setCachedSetting(kind, !isPushEnabled),
+  });
+}
