@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { IconBadge } from '@/components/ui/icon-badge';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { type BadgeColor, spacing } from '@/constants/theme';
+import type { Product } from '@/store/api/catalog';
+import { INCLUSION_ICONS } from '../catalog-icons';
+import { ProductSection } from './product-section';
+
+const BADGE_COLORS: BadgeColor[] = ['blue', 'pink', 'green', 'orange'];
+const MIN_WIDTH_FOR_FOUR_COLUMNS = 360;
+
+export function Inclusions({ inclusions }: Pick<Product, 'inclusions'>) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  if (inclusions.length === 0) return null;
+
+  const itemWidth = width / fontScale >= MIN_WIDTH_FOR_FOUR_COLUMNS ? '25%' : '33.3%';
+  return (
+    <ProductSection title={t('catalog.product.included')}>
+      <Row wrap gap="none" align="flex-start" style={styles.grid}>
+        {inclusions.map(({ kind, label }, index) => (
+          <Column key={index} gap="xs" align="center" style={[styles.item, { width: itemWidth }]}>
+            <IconBadge
+              icon={INCLUSION_ICONS[kind]}
+              color={BADGE_COLORS[index % BADGE_COLORS.length]}
+              size={48}
+            />
+            <Text variant="caption" color="textSecondary" align="center">
+              {label}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+    </ProductSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { rowGap: spacing.md, marginHorizontal: -spacing.xs },
+  item: { paddingHorizontal: 2 },
+});

@@ -1,0 +1,83 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Photo } from '@/components/ui/photo';
+import { Row } from '@/components/ui/stack';
+import { Touchable } from '@/components/ui/touchable';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { PhotoPager, type ProductPhoto } from './photo-pager';
+import { usePhotoSize } from './use-photo-size';
+
+const MAX_WINDOW_FRACTION = 0.42;
+const STATUS_BAR_SCRIM = [colors.scrimLight, colors.transparent] as const;
+
+/** Lower on a short phone, so that the name and the price stay in view. */
+export function useGalleryHeight(): number {
+  return Math.min(sizes.hero, useWindowDimensions().height * MAX_WINDOW_FRACTION);
+}
+
+interface ProductGalleryProps {
+  photos: ProductPhoto[];
+  onOpen: (index: number) => void;
+}
+
+export function ProductGallery({ photos, onOpen }: ProductGalleryProps) {
+  const { t } = useTranslation();
+  const size = usePhotoSize();
+  const pageStyle = { width: useWindowDimensions().width, height: useGalleryHeight() };
+  const [currentIndex, setCurrentIndex] = useState(0);
+
+  return (
+    <View>
+      {photos.length === 0 ? (
+        <Photo photo={null} style={pageStyle} />
+      ) : (
+        <PhotoPager
+          photos={photos}
+          onIndexChange={setCurrentIndex}
+          renderPage={(photo, index) => (
+            <Touchable
+              aria-label={t('catalog.product.openPhoto', {
+                number: index + 1,
+                total: photos.length,
+              })}
+              onPress={() => onOpen(index)}
+            >
+              <Photo photo={photo} size={size} style={pageStyle} />
+            </Touchable>
+          )}
+        />
+      )}
+      <LinearGradient colors={STATUS_BAR_SCRIM} style={styles.scrim} />
+      {photos.length > 1 && (
+        <Row aria-hidden gap="xs" style={styles.dots}>
+          {photos.map(({ id }, index) => (
+            <View key={id} style={[styles.dot, index === currentIndex && styles.currentDot]} />
+          ))}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 88, pointerEvents: 'none' },
+  dots: {
+    position: 'absolute',
+    right: spacing.gutter,
+    bottom: radii.sheet + spacing.md,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.scrimLight,
+    pointerEvents: 'none',
+  },
+  dot: {
+    width: 7,
+    height: 7,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onPrimary,
+    opacity: 0.6,
+  },
+  currentDot: { width: 20, opacity: 1 },
+});

@@ -1,0 +1,125 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { DURATION_RANGES } from '@domain/catalog-filter';
+import { TRAVELLER_TAGS } from '@domain/product';
+import { Button } from '@/components/ui/button';
+import { Chip } from '@/components/ui/chip';
+import { Sheet } from '@/components/ui/sheet';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import { TAG_ICONS } from '../catalog-icons';
+import { DateFilter } from './date-filter';
+import { PriceFilter } from './price-filter';
+import {
+  countFilters,
+  NO_FILTERS,
+  type ProductFilters,
+  type SearchState,
+  toggleValue,
+} from './search-state';
+import { useMatchingProducts } from './use-matching-products';
+
+interface FilterFormProps {
+  state: SearchState;
+  onApply: (filters: ProductFilters) => void;
+}
+
+function FilterSection({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <Column gap="xs">
+      <Text role="heading" variant="label">
+        {title}
+      </Text>
+      {children}
+    </Column>
+  );
+}
+
+function FilterForm({ state, onApply }: FilterFormProps) {
+  const { t } = useTranslation();
+  const [filters, setFilters] = useState(state.filters);
+  const { products, areSeatsUnknown } = useMatchingProducts({ ...state, filters });
+  const updateFilters = (changes: Partial<ProductFilters>) =>
+    setFilters({ ...filters, ...changes });
+
+  return (
+    <>
+      <FilterSection title={t('catalog.filters.price')}>
+        <PriceFilter range={filters} onChange={updateFilters} />
+      </FilterSection>
+      <FilterSection title={t('catalog.filters.date')}>
+        <DateFilter date={filters.date} onChange={(date) => updateFilters({ date })} />
+        {areSeatsUnknown && (
+          <Text variant="caption" color="textSecondary">
+            {t('catalog.filters.seatsUnknown')}
+          </Text>
+        )}
+      </FilterSection>
+      <FilterSection title={t('catalog.filters.duration')}>
+        <Row wrap style={styles.chips}>
+          {DURATION_RANGES.map((duration) => (
+            <Chip
+              key={duration}
+              role="checkbox"
+              label={t(`catalog.duration.${duration}`)}
+              isSelected={filters.durations.includes(duration)}
+              onPress={() => updateFilters({ durations: toggleValue(filters.durations, duration) })}
+            />
+          ))}
+        </Row>
+      </FilterSection>
+      <FilterSection title={t('catalog.filters.tags')}>
+        <Row wrap style={styles.chips}>
+          {TRAVELLER_TAGS.map((tag) => (
+            <Chip
+              key={tag}
+              role="checkbox"
+              icon={TAG_ICONS[tag]}
+              label={t(`catalog.tag.${tag}`)}
+              isSelected={filters.tags.includes(tag)}
+              onPress={() => updateFilters({ tags: toggleValue(filters.tags, tag) })}
+            />
+          ))}
+        </Row>
+      </FilterSection>
+      <Row gap="xl" style={styles.actions}>
+        <Button
+          variant="text"
+          label={t('catalog.filters.reset')}
+          isDisabled={countFilters(filters) === 0}
+          onPress={() => setFilters(NO_FILTERS)}
+        />
+        <Button
+          label={
+            products.length > 0
+              ? t('catalog.filters.show', { count: products.length })
+              : t('catalog.filters.showNone')
+          }
+          onPress={() => onApply(filters)}
+          style={styles.applyButton}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function FilterSheet({
+  isOpen,
+  onClose,
+  ...form
+}: FilterFormProps & { isOpen: boolean; onClose: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet isOpen={isOpen} title={t('catalog.filters.title')} onClose={onClose}>
+      <FilterForm {...form} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { rowGap: 0 },
+  actions: { paddingLeft: spacing.xs },
+  applyButton: { flex: 1 },
+});

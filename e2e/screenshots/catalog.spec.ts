@@ -1,0 +1,153 @@
+import { seedDemoCatalog } from '../../server/dev/demo/catalog/seed-demo-catalog.ts';
+import { PARTNER_TYPES } from '../../server/src/domain/partner.ts';
+import {
+  createTestOperator,
+  createTestPartner,
+  createTestProduct,
+} from '../../server/test/support/factories.ts';
+import { createTestSale } from '../../server/test/support/sale-factories.ts';
+import type { TestServer } from '../../server/test/support/test-server.ts';
+import type { AppDriver } from '../support/app-driver.ts';
+import { expect, test } from '../support/fixtures.ts';
+
+async function seedCatalog(server: TestServer) {
+  const productIds = await seedDemoCatalog(server.dependencies, await createTestOperator(server));
+  return [...productIds].map(([product, id]) => ({ ...product, id }));
+}
+
+function pressButton(app: AppDriver, key: string, values?: Record<string, string>) {
+  return app.getButton(app.translate(key, values)).click();
+}
+
+function chooseOption(app: AppDriver, key: string, role: 'radio' | 'checkbox' = 'radio') {
+  return app.page
+    .getByRole(role, { name: app.translate(key) })
+    .last()
+    .click();
+}
+
+function scrollToText(app: AppDriver, key: string) {
+  return app.getText(app.translate(key)).evaluate((element) => {
+    element.style.scrollMarginTop = '76px';
+    element.scrollIntoView();
+  });
+}
+
+test('browsing', async ({ app, server, capture }) => {
+  await seedCatalog(server);
+  const partner = await createTestPartner(server, { locale: app.locale });
+  await app.open(partner);
+  await expect(app.getText(app.translate('catalog.pickedFor.concierge'))).toBeVisible();
+  await capture('catalog-home');
+  await scrollToText(app, 'catalog.allExperiences');
+  await capture('catalog-list');
+
+  await pressButton(app, 'catalog.sort.select');
+  await capture('catalog-sort');
+  await chooseOption(app, 'catalog.sort.commission');
+
+  await pressButton(app, 'catalog.zone.select');
+  await capture('catalog-zones');
+  await pressButton(app, 'common.close');
+
+  const searchInput = app.page.getByRole('searchbox');
+  await searchInput.fill('catamaran');
+  await capture('catalog-search');
+  await searchInput.blur();
+  await searchInput.fill('tulum ruinas');
+  await capture('catalog-search-other-zones');
+  await searchInput.blur();
+  await searchInput.fill('skydive');
+  await capture('catalog-search-empty');
+  await searchInput.fill('');
+  await capture('catalog-search-recent');
+
+  await pressButton(app, 'catalog.filters.title');
+  await chooseOption(app, 'common.tomorrow');
+  await chooseOption(app, 'catalog.tag.families', 'checkbox');
+  await app.getInput(app.translate('catalog.filters.maxPrice')).fill('3000');
+  await capture('catalog-filter-sheet');
+  await app.getButton(/\d+ result/).click();
+  await capture('catalog-filtered');
+});
+
+test('product', async ({ app, server, capture }) => {
+  const products = await seedCatalog(server);
+  const product = products.find(({ category }) => category === 'catamaran');
+  const partner = await createTestPartner(server, { locale: app.locale });
+  await app.open(partner);
+  await app.navigate('Product', { productId: product?.id });
+  await pressButton(app, 'catalog.product.addFavourite');
+  await capture('product-top');
+
+  await app.getButton(/ 1 (of|de) \d/).click();
+  await capture('product-viewer');
+  await pressButton(app, 'common.close');
+
+  await app.page
+    .getByRole('radio', { name: /\d\d:\d\d/ })
+    .first()
+    .click();
+  await scrollToText(app, 'catalog.product.nextDepartures');
+  await capture('product-departures');
+  await scrollToText(app, 'catalog.product.whatToBring');
+  await capture('product-details');
+  await scrollToText(app, 'catalog.product.meetingPoint');
+  await capture('product-map');
+
+  await pressButton(app, 'catalog.hideCommission');
+  await app.getText(app.translate('catalog.product.verified')).scrollIntoViewIfNeeded();
+  await capture('product-commission-hidden');
+  await pressButton(app, 'common.back');
+  await capture('catalog-commission-hidden');
+
+  await pressButton(app, 'catalog.leaveGuestView');
+  await chooseOption(app, 'catalog.favourites');
+  await app.setOffline(true);
+  await capture('catalog-favourites-offline');
+  await app.navigate('Product', { productId: products.at(-1)?.id });
+  await capture('product-offline');
+});
+
+test('each partner type', async ({ app, server, capture }) => {
+  await seedCatalog(server);
+  for (const partnerType of PARTNER_TYPES) {
+    const zone = partnerType === 'guide' ? 'Playa del Carmen' : 'Cancún';
+    await app.open(await createTestPartner(server, { locale: app.locale, partnerType, zone }));
+    await expect(app.getText(app.translate(`catalog.pickedFor.${partnerType}`))).toBeVisible();
+    await capture(`catalog-type-${partnerType}`);
+  }
+});
+
+test('states', async ({ app, server, capture }) => {
+  const product = await createTestProduct(server, { priceAdultMxn: 4_875_050, slotCapacity: 3 });
+  const partner = await createTestPartner(server, { locale: app.locale, zone: 'Bacalar' });
+  await createTestSale(server, partner, { productId: product.id });
+
+  let restoreRoute = await app.breakRoute('/catalog', 'pending');
+  await app.open(partner);
+  await capture('catalog-state-loading');
+  await app.navigate('Product', { productId: product.id });
+  await capture('product-state-loading');
+  await restoreRoute();
+
+  restoreRoute = await app.breakRoute('/catalog', 'error');
+  await app.restart();
+  await expect(app.getText(app.translate('common.loadFailed'))).toBeVisible();
+  await capture('catalog-state-error');
+  await restoreRoute();
+
+  await pressButton(app, 'common.retry');
+  await expect(app.getText(app.translate('catalog.empty.zoneTitle'))).toBeVisible();
+  await capture('catalog-state-empty-zone');
+
+  await app.navigate('ProductPicker', { prefill: { customerName: 'Emily Carter' } });
+  await capture('catalog-state-picker');
+  await app.navigate('Product', { productId: product.id, prefill: { adults: 12, children: 4 } });
+  await capture('product-state-no-photos');
+
+  const operator = await createTestOperator(server);
+  await operator.api.patch(`/operator/products/${product.id}`).send({ active: false });
+  await expect(app.getText(app.translate('catalog.product.unavailableTitle'))).toBeVisible();
+  await capture('product-state-unavailable');
+});
