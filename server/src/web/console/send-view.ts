@@ -89,7 +89,7 @@ export function sendErrorView(context: RequestContext, error: unknown): void {
   const { status } = toApiError(error, context.dependencies.logger);
   const { forbidden, notFound, failure, goHome } = context.text.errorPages;
   const errorText = status === 403 ? forbidden : status < 500 ? notFound : failure;
-  context.response.status(status === 422 ? 404 : status);
+  context.response.status(errorText === notFound ? 404 : status);
   sendView(context, {
     title: errorText.heading,
     blocks: [
