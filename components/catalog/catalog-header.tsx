@@ -1,4 +1,4 @@
-import { type ComponentProps } from 'react';
+import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import { Brand } from '@/components/ui/brand';

@@ -5,6 +5,7 @@ import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import { useEarnings } from '@/hooks/use-earnings';
 import type { Product } from '@/store/api/catalog';
 
+const NO_BREAK_SPACE = '\u00a0';
 const ONE_ADULT = { adults: 1, children: 0 };
 
 /** The text of a product's card. `earning` is the partner's share for one adult, unless hidden. */
@@ -16,7 +17,8 @@ export function useProductSummary(product: Product) {
   const facts = [
     t(`catalog.category.${product.category}`),
     product.zone,
-    product.durationMinutes && formatDuration(product.durationMinutes),
+    product.durationMinutes &&
+      formatDuration(product.durationMinutes).replaceAll(' ', NO_BREAK_SPACE),
   ]
     .filter(Boolean)
     .join(' · ');

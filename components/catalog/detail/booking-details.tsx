@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { toCancunDate } from '@domain/calendar';
 import { getWeekdayName } from '@domain/date-format';
 import { formatDuration } from '@domain/product';
@@ -60,7 +61,7 @@ export function BookingDetails({ product }: { product: Product }) {
 
   return (
     <ProductSection title={t('catalog.product.goodToKnow')}>
-      <Card style={{ gap: spacing.lg }}>
+      <Card style={styles.card}>
         <Detail
           icon="calendar-outline"
           title={t('catalog.product.schedule')}
@@ -88,6 +89,11 @@ export function BookingDetails({ product }: { product: Product }) {
           ]}
         />
         <Detail
+          icon="happy-outline"
+          title={t('catalog.filters.tags')}
+          lines={[product.tags.map((tag) => t(`catalog.tag.${tag}`)).join(' · ')]}
+        />
+        <Detail
           icon="language-outline"
           title={t('catalog.product.languages')}
           lines={[capitalizeText(languages.join(', '))]}
@@ -101,3 +107,5 @@ export function BookingDetails({ product }: { product: Product }) {
     </ProductSection>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.lg } });

@@ -63,7 +63,7 @@ interface NextDeparturesProps {
   /** Earlier departures are omitted. */
   fromDate?: string;
   selectedDeparture: Departure | undefined;
-  onSelect: (departure: Departure | undefined) => void;
+  onSelect: (departure: SlotAvailability | undefined) => void;
 }
 
 function DepartureList({
@@ -105,7 +105,7 @@ function DepartureList({
             key={`${date} ${slot}`}
             departure={departure}
             isSelected={isSelected}
-            onPress={() => onSelect(isSelected ? undefined : { date, slot })}
+            onPress={() => onSelect(isSelected ? undefined : departure)}
           />
         );
       })}

@@ -2,15 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type Departure, isAdultsOnly } from '@domain/availability';
-import type { Party } from '@domain/commission';
+import { hasSeatsFor, isAdultsOnly } from '@domain/availability';
+import { countSeats, type Party } from '@domain/commission';
 import type { SalePrefill } from '@/app/navigation/routes';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useEarnings } from '@/hooks/use-earnings';
 import { useStartSale } from '@/hooks/use-start-sale';
-import type { Product } from '@/store/api/catalog';
+import type { Product, SlotAvailability } from '@/store/api/catalog';
 import { PartySelector } from '../party-selector';
 import { BookingDetails } from './booking-details';
 import { CommissionPreview } from './commission-preview';
@@ -45,7 +45,12 @@ export function ProductDetails({
     adults: prefill?.adults ?? DEFAULT_ADULT_COUNT,
     children: isAdultsOnly(product) ? 0 : (prefill?.children ?? 0),
   });
-  const [departure, setDeparture] = useState<Departure>();
+  const [chosenDeparture, setChosenDeparture] = useState<SlotAvailability>();
+  const hasRoom = hasSeatsFor(chosenDeparture?.remainingSeatCount ?? null, countSeats(party));
+  const departure =
+    chosenDeparture && hasRoom
+      ? { date: chosenDeparture.date, slot: chosenDeparture.slot }
+      : undefined;
   const [isPastGallery, setPastGallery] = useState(false);
   const earnings = useEarnings()(product, party);
   const actionsBottom = useSafeAreaInsets().top + sizes.touchTarget + spacing.lg;
@@ -61,7 +66,7 @@ export function ProductDetails({
           setPastGallery(nativeEvent.contentOffset.y > galleryEndOffset)
         }
       >
-        <ProductGallery photos={product.photos} onOpen={onOpenPhoto} />
+        <ProductGallery product={product} onOpen={onOpenPhoto} />
         <Column gap="xl" style={styles.content}>
           <Column gap="lg">
             <ProductTitle product={product} />
@@ -79,7 +84,7 @@ export function ProductDetails({
             party={party}
             fromDate={prefill?.date}
             selectedDeparture={departure}
-            onSelect={setDeparture}
+            onSelect={setChosenDeparture}
           />
           <ProductSection title={t('catalog.product.about')}>
             <Text variant="input" color="neutral" selectable>

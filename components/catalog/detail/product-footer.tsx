@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Departure } from '@domain/availability';
 import type { Party } from '@domain/commission';
 import { formatCustomerMoney } from '@domain/money';
+import { useFormatParty } from '@/components/sales/use-format-party';
 import { Amount } from '@/components/ui/amount';
 import { Button } from '@/components/ui/button';
 import { ScreenFooter } from '@/components/ui/screen';
@@ -11,7 +12,6 @@ import { Text } from '@/components/ui/text';
 import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { formatParty } from '@/utils/format-party';
 
 interface ProductFooterProps {
   totalMxn: number;
@@ -24,6 +24,7 @@ export function ProductFooter({ totalMxn, party, departure, onCreateSale }: Prod
   const { t } = useTranslation();
   const { formatDay } = useDateFormat();
   const { isCommissionHidden } = useCommissionVisibility();
+  const formatParty = useFormatParty();
   const isOnline = useIsOnline();
 
   return (

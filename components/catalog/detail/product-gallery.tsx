@@ -2,11 +2,14 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
 import { Photo } from '@/components/ui/photo';
 import { Row } from '@/components/ui/stack';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
-import { PhotoPager, type ProductPhoto } from './photo-pager';
+import type { Product } from '@/store/api/catalog';
+import { CATEGORY_ICONS } from '../catalog-icons';
+import { PhotoPager } from './photo-pager';
 import { usePhotoSize } from './use-photo-size';
 
 const MAX_WINDOW_FRACTION = 0.42;
@@ -18,11 +21,11 @@ export function useGalleryHeight(): number {
 }
 
 interface ProductGalleryProps {
-  photos: ProductPhoto[];
+  product: Product;
   onOpen: (index: number) => void;
 }
 
-export function ProductGallery({ photos, onOpen }: ProductGalleryProps) {
+export function ProductGallery({ product: { photos, category }, onOpen }: ProductGalleryProps) {
   const { t } = useTranslation();
   const size = usePhotoSize();
   const pageStyle = { width: useWindowDimensions().width, height: useGalleryHeight() };
@@ -31,7 +34,9 @@ export function ProductGallery({ photos, onOpen }: ProductGalleryProps) {
   return (
     <View>
       {photos.length === 0 ? (
-        <Photo photo={null} style={pageStyle} />
+        <View style={[styles.placeholder, pageStyle]}>
+          <Icon name={CATEGORY_ICONS[category]} size={72} color="onPrimary" />
+        </View>
       ) : (
         <PhotoPager
           photos={photos}
@@ -62,6 +67,7 @@ export function ProductGallery({ photos, onOpen }: ProductGalleryProps) {
 }
 
 const styles = StyleSheet.create({
+  placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primary },
   scrim: { position: 'absolute', top: 0, left: 0, right: 0, height: 88, pointerEvents: 'none' },
   dots: {
     position: 'absolute',

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isAdultsOnly } from '@domain/availability';
 import { formatDuration } from '@domain/product';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/stack';
@@ -21,6 +22,7 @@ function Fact({ icon, label }: { icon: IconName; label: string }) {
 
 export function ProductTitle({ product }: { product: Product }) {
   const { t } = useTranslation();
+  const mainTag = isAdultsOnly(product) ? 'adults_only' : product.tags[0];
   return (
     <Column gap="xs">
       <Row gap="xs">
@@ -37,9 +39,7 @@ export function ProductTitle({ product }: { product: Product }) {
           <Fact icon="time-outline" label={formatDuration(product.durationMinutes)} />
         )}
         <Fact icon="location-outline" label={product.zone} />
-        {product.tags.map((tag) => (
-          <Fact key={tag} icon={TAG_ICONS[tag]} label={t(`catalog.tag.${tag}`)} />
-        ))}
+        {mainTag && <Fact icon={TAG_ICONS[mainTag]} label={t(`catalog.tag.${mainTag}`)} />}
       </Row>
     </Column>
   );

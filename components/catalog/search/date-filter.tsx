@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getBookingWindow } from '@domain/availability';
 import { addDays } from '@domain/calendar';
 import { Chip } from '@/components/ui/chip';
@@ -22,7 +23,7 @@ export function DateFilter({ date, onChange }: DateFilterProps) {
   const dates = new Set([today, addDays(today, 1), date ?? today]);
 
   return (
-    <Row wrap style={{ rowGap: 0 }}>
+    <Row wrap style={styles.chips}>
       {[...dates].map((option) => (
         <Chip
           key={option}
@@ -50,3 +51,5 @@ export function DateFilter({ date, onChange }: DateFilterProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ chips: { rowGap: 0 } });
