@@ -1,7 +1,18 @@
+import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
+import { memoizeByKey } from '../../db/query-helpers.ts';
 import type { Team } from '../../db/schema/teams.ts';
 import { ApiError, createNotFoundError } from '../../errors.ts';
 import { listMembers, selectTeamOfMember, type TeamWithMembers } from './team-queries.ts';
+
+const getLockQueries = memoizeByKey((tx: Database) => {
+  const selectTeam = () => selectTeamOfMember(tx, sql.placeholder('userId'));
+  return {
+    share: selectTeam().for('share').prepare('lock_team_shared'),
+    update: selectTeam().for('update').prepare('lock_team'),
+    members: listMembers(tx, sql.placeholder('teamId')).prepare('list_team_members'),
+  };
+});
 
 /**
  * Locks the row of the team of `userId`, which guards its members and invitations. Every change
@@ -12,10 +23,11 @@ export async function lockTeamOfMember(
   userId: string,
   lockStrength: 'share' | 'update',
 ): Promise<TeamWithMembers | undefined> {
-  const [team] = await selectTeamOfMember(tx, userId).for(lockStrength);
+  const queries = getLockQueries(tx);
+  const [team] = await queries[lockStrength].execute({ userId });
   if (!team) return undefined;
   // A second statement sees the change that the first one waited for, which may have removed userId.
-  const members = await listMembers(tx, team.id);
+  const members = await queries.members.execute({ teamId: team.id });
   const isStillMember = members.some((member) => member.userId === userId);
   return isStillMember ? { ...team, members } : lockTeamOfMember(tx, userId, lockStrength);
 }

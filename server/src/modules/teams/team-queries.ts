@@ -1,10 +1,10 @@
-import { and, asc, eq, inArray } from 'drizzle-orm';
+import { and, asc, eq, inArray, type Placeholder } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { users } from '../../db/schema/accounts.ts';
 import { type Team, teamInvitations, teamMembers, teams } from '../../db/schema/teams.ts';
 import { createNotFoundError } from '../../errors.ts';
 
-export function listMembers(db: Database, ...teamIds: string[]) {
+export function listMembers(db: Database, ...teamIds: (string | Placeholder)[]) {
   return db
     .select({
       teamId: teamMembers.teamId,
@@ -30,7 +30,7 @@ export function getMember(team: TeamWithMembers, userId: string): Member {
   return member;
 }
 
-export function selectTeamOfMember(db: Database, userId: string) {
+export function selectTeamOfMember(db: Database, userId: string | Placeholder) {
   const teamIdQuery = db
     .select({ teamId: teamMembers.teamId })
     .from(teamMembers)
