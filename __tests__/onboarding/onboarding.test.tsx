@@ -53,8 +53,10 @@ describe('onboarding', () => {
   });
 
   it('saves the name, zone and type together', async () => {
-    mockApi.onPatch('/me').reply(200, createUser({ partnerType: 'driver' }));
     await openTypeStep();
+    const savedUser = createUser({ partnerType: 'driver' });
+    mockApi.onPatch('/me').reply(200, savedUser);
+    mockApi.onGet('/me').reply(200, savedUser);
     await submitDriverType();
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('Catalog'));
     expect(getRequestBodies('patch', '/me')).toEqual([

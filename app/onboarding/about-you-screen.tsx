@@ -1,8 +1,15 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { parseName } from '@domain/input';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { FormScreen } from '@/components/form/form-screen';
-import { FORM_DEFAULTS, useAppForm, validateWith } from '@/components/form/use-app-form';
+import {
+  focusFirstInvalidField,
+  FORM_DEFAULTS,
+  useAppForm,
+  validateWith,
+} from '@/components/form/use-app-form';
 import { NAME_INPUT_PROPS } from '@/components/onboarding/name-input-props';
 import { StepHeader } from '@/components/onboarding/step-header';
 import { ZoneField } from '@/components/onboarding/zone-field';
@@ -15,9 +22,14 @@ export function AboutYouScreen({ navigation }: ScreenProps<'AboutYou'>) {
   const { t } = useTranslation();
   const signOut = useSignOut();
   const { data: zones = [] } = useZones();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useAppForm({
     ...FORM_DEFAULTS,
     defaultValues: { name: '', zone: '' },
+    onSubmitInvalid({ formApi }) {
+      if (formApi.getFieldMeta('name')?.errors.length) focusFirstInvalidField({ formApi });
+      else scrollRef.current?.scrollToEnd();
+    },
     onSubmit: ({ value }) => navigation.navigate('PartnerType', value),
   });
   // Without zones to choose from, the partner continues and sets one in Profile later.
@@ -26,6 +38,7 @@ export function AboutYouScreen({ navigation }: ScreenProps<'AboutYou'>) {
 
   return (
     <FormScreen
+      scrollRef={scrollRef}
       header={
         <StepHeader stepNumber={1}>
           <Button

@@ -33,7 +33,13 @@ export function PartnerTypeScreen({ route }: ScreenProps<'PartnerType'>) {
       </ScreenScrollView>
       <ScreenFooter>
         {partnerType && (
-          <Text variant="caption" color="neutral" align="center" aria-live="polite">
+          <Text
+            variant="caption"
+            weight="medium"
+            color="primaryText"
+            align="center"
+            aria-live="polite"
+          >
             {t(`onboarding.types.${partnerType}.benefit`)}
           </Text>
         )}

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
@@ -20,7 +20,7 @@ export function IdentityStatus({ footer, children, ...summary }: IdentityStatusP
       <ScreenHeader title={t('identity.header')} />
       <ScreenScrollView onRefresh={() => invalidateQueryRoots('me')}>
         <OfflineBanner />
-        <View>
+        <View style={styles.content}>
           <EmptyState {...summary} />
           {children}
         </View>
@@ -29,3 +29,5 @@ export function IdentityStatus({ footer, children, ...summary }: IdentityStatusP
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { marginVertical: 'auto' } });

@@ -22,7 +22,7 @@ export function GettingPaidGroup() {
 
   function describeAccount({ clabe, bankName }: PayoutProfile) {
     if (!clabe) return t('profile.addClabe');
-    return formatAccount(t, { bankName, lastDigits: getClabeLastDigits(clabe) });
+    return formatAccount({ bankName, lastDigits: getClabeLastDigits(clabe) }, t);
   }
 
   function describeTaxData({ wantsCfdi, missingCfdiFields }: PayoutProfile) {

@@ -33,7 +33,7 @@ export function ProfileCard({ onPress }: { onPress: () => void }) {
         <View>
           <Avatar name={name} size={54} />
           <View style={styles.editMark}>
-            <Icon name="pencil" size={11} color="onPrimary" />
+            <Icon name="create" size={12} color="onPrimary" />
           </View>
         </View>
         <Row fill wrap>

@@ -29,20 +29,23 @@ test('profile', async ({ app, server, capture }) => {
   await app.getText(/BBVA/).waitFor();
   await capture('profile');
 
+  const closeButton = app.page
+    .getByRole('button', { name: app.translate('common.close'), exact: true })
+    .last();
   await app.getButton(app.translate('profile.language')).click();
   await capture('profile-language');
-  await app.getButton(app.translate('common.close')).click();
+  await closeButton.click();
   await app.page.mouse.wheel(0, 2000);
   await capture('profile-end');
   await app.getButton(app.translate('common.signOut')).click();
   await capture('profile-sign-out');
-  await app.getButton(app.translate('common.close')).click();
+  await closeButton.click();
 
   await app.navigate('EditProfile');
   await capture('profile-edit');
   await app.getButton(app.translate('profile.partnerType')).click();
   await capture('profile-edit-type');
-  await app.getButton(app.translate('common.close')).click();
+  await closeButton.click();
 
   await app.navigate('Help');
   await app.getButton(app.translate('help.questions.refund.question')).click();

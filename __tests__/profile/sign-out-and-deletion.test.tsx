@@ -10,10 +10,19 @@ const pressButton = async (name: string) =>
 
 const findWelcomeButton = () => screen.findByRole('button', { name: 'Continue with email' });
 
+/** The tab navigator ends a transition on a timer, whose update must run inside `act`. */
+const waitForTabTransition = () => act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+
+async function openProfileTab() {
+  await renderApp();
+  const tab = await screen.findByRole('tab', { name: 'Profile' });
+  fireEvent.press(tab);
+  await waitForTabTransition();
+}
+
 async function openDeletionScreen(blockers = NO_BLOCKERS) {
   mockApi.onGet('/me/deletion-blockers').reply(200, blockers);
-  await renderApp();
-  await screen.findByRole('tab', { name: 'Profile' });
+  await openProfileTab();
   await act(async () => navigationRef.navigate('DeleteAccount'));
 }
 
@@ -25,8 +34,7 @@ async function confirmDeletion() {
 describe('signing out', () => {
   it('returns to the welcome screen after a confirmation', async () => {
     mockApi.onPost('/auth/sign-out').reply(204);
-    await renderApp();
-    await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+    await openProfileTab();
     await pressButton('Sign out');
     await screen.findByText('Sign out?');
     await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
