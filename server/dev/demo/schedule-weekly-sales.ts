@@ -22,14 +22,14 @@ const FAILURE_OUTCOMES: SaleOutcome[] = ['expired', 'cancelled', 'no_show', 'exp
 const FAILURE_INTERVAL = 6;
 const BOOKING_LEAD_DAYS = 2;
 
-interface SaleSlot {
+interface WeeklySale {
   seller: PartnerKey;
   date: string;
   isFirstOfWeek: boolean;
 }
 
 /** Spreads each week's sales over its days. */
-function listSaleSlots(seller: PartnerKey, today: string): SaleSlot[] {
+function listWeeklySales(seller: PartnerKey, today: string): WeeklySale[] {
   const { weeklySaleCounts = [] } = PARTNER_PROFILES[seller];
   return weeklySaleCounts.flatMap((saleCount, weekIndex) =>
     Array.from({ length: saleCount }, (_, saleIndex) => ({
@@ -41,13 +41,13 @@ function listSaleSlots(seller: PartnerKey, today: string): SaleSlot[] {
 }
 
 /** A week's first sale always succeeds, so that each week with sales has a payout. */
-function chooseOutcome({ isFirstOfWeek }: SaleSlot, index: number): SaleOutcome {
+function chooseOutcome({ isFirstOfWeek }: WeeklySale, index: number): SaleOutcome {
   if (isFirstOfWeek || index % FAILURE_INTERVAL !== 0) return 'checked_in';
   return getCyclicItem(FAILURE_OUTCOMES, index);
 }
 
-function planSale(saleSlot: SaleSlot, index: number): SalePlan {
-  const { seller, date } = saleSlot;
+function planSale(weeklySale: WeeklySale, index: number): SalePlan {
+  const { seller, date } = weeklySale;
   const products = DEMO_PRODUCTS.filter(
     ({ partnerTypes, operatingDaysOfWeek }) =>
       partnerTypes?.includes(PARTNER_PROFILES[seller].partnerType) &&
@@ -61,18 +61,18 @@ function planSale(saleSlot: SaleSlot, index: number): SalePlan {
     customer: generateCustomer(index),
     party: isAdultsOnly({ tags: product.tags ?? [] }) ? { ...party, children: 0 } : party,
     earliestDate: date,
-    outcome: chooseOutcome(saleSlot, index),
+    outcome: chooseOutcome(weeklySale, index),
   };
 }
 
 /** The bulk of the history. It uses no randomness, so it depends only on the day of the week. */
 export function scheduleWeeklySales(context: DemoContext): void {
   const { timeline } = context;
-  const saleSlots = PARTNER_KEYS.flatMap((seller) => listSaleSlots(seller, timeline.endDate));
-  for (const [index, saleSlot] of saleSlots.entries()) {
-    const creationDate = addDays(saleSlot.date, -BOOKING_LEAD_DAYS);
+  const weeklySales = PARTNER_KEYS.flatMap((seller) => listWeeklySales(seller, timeline.endDate));
+  for (const [index, weeklySale] of weeklySales.entries()) {
+    const creationDate = addDays(weeklySale.date, -BOOKING_LEAD_DAYS);
     timeline.schedule(toInstant(creationDate, getCyclicItem(CREATION_TIMES, index)), () =>
-      createDemoSale(context, planSale(saleSlot, index)),
+      createDemoSale(context, planSale(weeklySale, index)),
     );
   }
 }

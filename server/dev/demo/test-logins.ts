@@ -19,6 +19,6 @@ export const PARTNER_LOGINS = {
 export type PartnerKey = keyof typeof PARTNER_LOGINS;
 
 export const OPERATOR_LOGINS = {
-  admin: { email: 'admin@sacbe.example', role: 'admin' },
-  scanner: { email: 'scanner@sacbe.example', role: 'scanner' },
-} satisfies Record<OperatorRole, { email: string; role: OperatorRole }>;
+  admin: { email: 'admin@sacbe.example', role: 'admin', summary: 'Every page' },
+  scanner: { email: 'scanner@sacbe.example', role: 'scanner', summary: 'Check-in only' },
+} satisfies Record<OperatorRole, { email: string; role: OperatorRole; summary: string }>;
