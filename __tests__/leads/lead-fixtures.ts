@@ -13,6 +13,7 @@ export function createActivity(overrides: Partial<LeadActivity> = {}): LeadActiv
     text: null,
     followUpAt: null,
     saleId: null,
+    productName: null,
     createdAt,
     ...overrides,
   };
@@ -40,7 +41,6 @@ export function createLead(overrides: Partial<LeadDetail> = {}): LeadDetail {
     closedAt: null,
     assignedAt: new Date().toISOString(),
     activities: [createActivity()],
-    sales: [],
     ...overrides,
   };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { LeadFilter } from '@domain/lead';
@@ -31,6 +31,10 @@ export function LeadsScreen() {
   // New leads sort first within "Later" and need no heading of their own.
   const getHeading = useCallback(
     ({ urgency }: Lead) => t(`leads.groups.${urgency === 'new' ? 'later' : urgency}`),
+    [t],
+  );
+  const urgentHeadings = useMemo(
+    () => [t('leads.groups.follow_up_due'), t('leads.groups.arriving_soon')],
     [t],
   );
   const isClosedFilter = !q && (filter === 'won' || filter === 'lost');
@@ -68,10 +72,11 @@ export function LeadsScreen() {
       <PagedList
         // A new list starts at its top instead of at the previous list's scroll offset.
         key={`${filter}:${q}`}
-        query={query}
+        // The counts choose the empty state, so a retry or pull reloads them too.
+        query={{ ...query, refetch: refreshLeads }}
         renderItem={renderLead}
         getHeading={isClosedFilter ? undefined : getHeading}
-        onRefresh={refreshLeads}
+        urgentHeadings={urgentHeadings}
         skeleton={<SkeletonCards count={5} leadingSize={44} leadingRadius={radii.pill} />}
         emptyState={
           <LeadsEmptyState cause={hasNoLeads ? 'no_leads' : emptyCause} onReset={resetCriteria} />

@@ -84,5 +84,5 @@ export function LeadActions({ lead, onOpenSheet }: LeadActionsProps) {
 
 const styles = StyleSheet.create({
   mainButton: { flex: 1 },
-  halfButton: { flexGrow: 1, minWidth: '35%' },
+  halfButton: { flexGrow: 1, minWidth: '46%' },
 });

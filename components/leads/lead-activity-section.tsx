@@ -2,37 +2,18 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { SectionHeader } from '@/components/ui/section-header';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { SkeletonBlock } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
 import type { LeadDetail } from '@/store/api/leads';
 import { LeadTimeline } from './lead-timeline';
 import { NoteCard } from './note-card';
+import { SectionPlaceholder } from './section-placeholder';
 import { useNoteDraft } from './use-note-draft';
 
 interface LeadActivitySectionProps {
   leadId: string;
   query: UseQueryResult<LeadDetail>;
   onAddNote: () => void;
-}
-
-function ActivityPlaceholder({ query }: Pick<LeadActivitySectionProps, 'query'>) {
-  const { t } = useTranslation();
-  if (query.isPaused) {
-    return (
-      <Banner tone="neutral" icon="cloud-offline-outline" message={t('common.offlineMessage')} />
-    );
-  }
-  if (query.isError) {
-    return (
-      <Banner tone="warning" message={t('leads.activity.unavailable')} onPress={query.refetch} />
-    );
-  }
-  return (
-    <Skeleton>
-      <SkeletonBlock height={20} />
-      <SkeletonBlock height={20} width="70%" />
-    </Skeleton>
-  );
 }
 
 export function LeadActivitySection({ leadId, query, onAddNote }: LeadActivitySectionProps) {
@@ -58,7 +39,11 @@ export function LeadActivitySection({ leadId, query, onAddNote }: LeadActivitySe
       {notes?.map((note) => (
         <NoteCard key={note.id} leadId={leadId} note={note} />
       ))}
-      {query.data ? <LeadTimeline lead={query.data} /> : <ActivityPlaceholder query={query} />}
+      {query.data ? (
+        <LeadTimeline activities={query.data.activities} />
+      ) : (
+        <SectionPlaceholder query={query} skeleton={<SkeletonBlock height={20} />} />
+      )}
     </Column>
   );
 }

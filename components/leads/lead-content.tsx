@@ -9,7 +9,9 @@ import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useStartSale } from '@/hooks/use-start-sale';
-import { type Lead, type LeadDetail, refreshLeads } from '@/store/api/leads';
+import type { Product } from '@/store/api/catalog';
+import type { Lead, LeadDetail } from '@/store/api/leads';
+import { invalidateQueryRoots } from '@/store/query-client';
 import { FollowUpSheet } from './follow-up-sheet';
 import { LeadActions } from './lead-actions';
 import { LeadActivitySection } from './lead-activity-section';
@@ -28,7 +30,7 @@ type SheetName = 'menu' | 'message' | 'follow_up' | 'lost' | 'note';
 
 interface LeadContentProps {
   lead: Lead;
-  /** Adds the timeline and the sales once it has data. */
+  /** Adds the timeline once it has data. */
   query: UseQueryResult<LeadDetail>;
 }
 
@@ -37,7 +39,8 @@ export function LeadContent({ lead, query }: LeadContentProps) {
   const isOnline = useIsOnline();
   const startSale = useStartSale();
   const { matches, maxEarningMxn } = useLeadMatches(lead);
-  const [sheet, setSheet] = useState<{ name: SheetName; productId?: string } | null>(null);
+  const hasSales = query.data?.activities.some((activity) => activity.saleId);
+  const [sheet, setSheet] = useState<{ name: SheetName; product?: Product } | null>(null);
   const openSheet = (name: SheetName) => setSheet({ name });
   const closeSheet = () => setSheet(null);
 
@@ -50,7 +53,7 @@ export function LeadContent({ lead, query }: LeadContentProps) {
           onPress={() => openSheet('menu')}
         />
       </ScreenHeader>
-      <ScreenScrollView onRefresh={refreshLeads}>
+      <ScreenScrollView onRefresh={() => invalidateQueryRoots('leads', 'sales')}>
         <OfflineBanner query={query} />
         <LeadStatusBanner
           lead={lead}
@@ -59,12 +62,12 @@ export function LeadContent({ lead, query }: LeadContentProps) {
         />
         <LeadProfile lead={lead} maxEarningMxn={isLeadOpen(lead) ? maxEarningMxn : undefined} />
         <LeadActions lead={lead} onOpenSheet={openSheet} />
-        <LeadSalesSection sales={query.data?.sales ?? []} />
+        {hasSales && <LeadSalesSection leadId={lead.id} />}
         {matches && lead.state !== 'lost' && (
           <LeadMatchesSection
             lead={lead}
             matches={matches}
-            onSendProduct={(productId) => setSheet({ name: 'message', productId })}
+            onSendProduct={(product) => setSheet({ name: 'message', product })}
           />
         )}
         <LeadActivitySection leadId={lead.id} query={query} onAddNote={() => openSheet('note')} />
@@ -84,7 +87,7 @@ export function LeadContent({ lead, query }: LeadContentProps) {
         <MessageSheet
           lead={lead}
           products={matches?.map((match) => match.product) ?? []}
-          initialProductId={sheet.productId}
+          fixedProduct={sheet.product}
           onClose={closeSheet}
         />
       )}

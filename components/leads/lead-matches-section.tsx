@@ -11,13 +11,14 @@ import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import { useStartSale } from '@/hooks/use-start-sale';
+import type { Product } from '@/store/api/catalog';
 import type { Lead } from '@/store/api/leads';
 import { getLeadParty, toSalePrefill } from './sale-prefill';
 import type { LeadMatch } from './use-lead-matches';
 
 interface MatchProps {
   lead: Lead;
-  onSendProduct: (productId: string) => void;
+  onSendProduct: (product: Product) => void;
 }
 
 function MatchCard({ lead, match, onSendProduct }: MatchProps & { match: LeadMatch }) {
@@ -35,21 +36,21 @@ function MatchCard({ lead, match, onSendProduct }: MatchProps & { match: LeadMat
         <Column fill accessible>
           {shareMxn !== undefined && (
             <Text weight="semibold" color="success">
-              {t('leads.matchEarning', { amount: formatMoney(shareMxn) })}
+              {t('leads.matchEarning', {
+                amount: formatMoney(shareMxn),
+                count: getLeadParty(lead).adults,
+              })}
             </Text>
           )}
           <Text variant="caption" color="textSecondary">
-            {t('leads.matchTotal', {
-              amount: formatPrice(totalMxn),
-              count: getLeadParty(lead).adults,
-            })}
+            {t('leads.matchTotal', { amount: formatPrice(totalMxn) })}
           </Text>
         </Column>
         <IconButton
           icon="paper-plane-outline"
           color="primary"
           label={t('leads.sendProductName', { name: product.name })}
-          onPress={() => onSendProduct(product.id)}
+          onPress={() => onSendProduct(product)}
         />
         <Button
           variant="tinted"

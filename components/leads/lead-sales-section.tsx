@@ -1,32 +1,30 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListGroup, ListRow } from '@/components/ui/list-row';
+import { SaleRow } from '@/components/sales/sale-row';
+import { Button } from '@/components/ui/button';
 import { SectionHeader } from '@/components/ui/section-header';
+import { SkeletonCards } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
-import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
-import { useDateFormat } from '@/hooks/use-date-format';
-import type { LeadDetail } from '@/store/api/leads';
+import { useSales } from '@/store/api/sales';
+import { SectionPlaceholder } from './section-placeholder';
 
-export function LeadSalesSection({ sales }: Pick<LeadDetail, 'sales'>) {
+export function LeadSalesSection({ leadId }: { leadId: string }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatDate } = useDateFormat();
-  const { formatPrice } = useCommissionVisibility();
-  if (sales.length === 0) return null;
-
+  const query = useSales({ leadId });
   return (
     <Column gap="md">
       <SectionHeader title={t('leads.sales')} />
-      <ListGroup>
-        {sales.map((sale) => (
-          <ListRow
-            key={sale.id}
-            title={sale.productName}
-            subtitle={`${formatDate(sale.date, 'dayMonth')} · ${formatPrice(sale.totalMxn)}`}
-            onPress={() => navigation.navigate('Sale', { saleId: sale.id })}
-          />
-        ))}
-      </ListGroup>
+      {query.data?.map((sale) => (
+        <SaleRow key={sale.id} sale={sale} />
+      ))}
+      {!query.data && <SectionPlaceholder query={query} skeleton={<SkeletonCards count={1} />} />}
+      {query.hasNextPage && (
+        <Button
+          variant="text"
+          label={t('common.showMore')}
+          isPending={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
     </Column>
   );
 }

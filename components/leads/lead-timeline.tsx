@@ -3,7 +3,7 @@ import type { LeadActivityType } from '@domain/lead';
 import { Timeline, type TimelineStep } from '@/components/ui/timeline';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useNow } from '@/hooks/use-now';
-import type { LeadActivity, LeadDetail } from '@/store/api/leads';
+import type { LeadActivity } from '@/store/api/leads';
 import { useLeadFormat } from './use-lead-format';
 
 const MARKERS: Partial<Record<LeadActivityType, Pick<TimelineStep, 'status' | 'icon'>>> = {
@@ -18,19 +18,19 @@ const MARKERS: Partial<Record<LeadActivityType, Pick<TimelineStep, 'status' | 'i
 };
 
 /** Everything that happened to the lead except its notes, newest first. */
-export function LeadTimeline({ lead }: { lead: LeadDetail }) {
+export function LeadTimeline({ activities }: { activities: LeadActivity[] }) {
   const { t } = useTranslation();
   const now = useNow();
   const { formatElapsed, formatInstant } = useDateFormat();
   const { formatLostReason } = useLeadFormat();
 
-  function formatDetail({ text, followUpAt, saleId }: LeadActivity): string | undefined {
+  function formatDetail({ text, followUpAt, productName }: LeadActivity): string | undefined {
     if (text) return formatLostReason(text);
     if (followUpAt) return formatInstant(followUpAt);
-    return lead.sales.find((sale) => sale.id === saleId)?.productName;
+    return productName ?? undefined;
   }
 
-  const steps = lead.activities
+  const steps = activities
     .filter((activity) => activity.type !== 'note')
     .map((activity): TimelineStep => ({
       title: t(`leads.activity.${activity.type}`),

@@ -13,6 +13,7 @@ import { Chip } from '@/components/ui/chip';
 import { Sheet } from '@/components/ui/sheet';
 import { Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
+import { spacing } from '@/constants/theme';
 import { useUpdateLead } from '@/store/api/leads';
 import { getErrorMessage } from '@/utils/error-message';
 
@@ -37,7 +38,13 @@ function LostForm({ leadId, onClose }: LostSheetProps) {
 
   return (
     <>
-      <Row wrap role="radiogroup" aria-label={t('leads.lost.title')} style={styles.reasons}>
+      <Row
+        wrap
+        gap="none"
+        role="radiogroup"
+        aria-label={t('leads.lost.title')}
+        style={styles.reasons}
+      >
         {LOST_REASON_CODES.map((code) => (
           <Chip
             key={code}
@@ -78,4 +85,4 @@ export function LostSheet(props: LostSheetProps) {
   );
 }
 
-const styles = StyleSheet.create({ reasons: { rowGap: 0 } });
+const styles = StyleSheet.create({ reasons: { columnGap: spacing.sm } });

@@ -19,17 +19,17 @@ interface MessageSheetProps {
   lead: Lead;
   /** Each gets a template of its own. */
   products: Product[];
-  initialProductId?: string;
+  /** Sends this product, with no choice of template. */
+  fixedProduct?: Product;
   onClose: () => void;
 }
 
-export function MessageSheet({ lead, products, initialProductId, onClose }: MessageSheetProps) {
+export function MessageSheet({ lead, products, fixedProduct, onClose }: MessageSheetProps) {
   const { t } = useTranslation();
   const { buildMessage, sendWhatsApp, sendSms } = useContactLead(lead);
   const [locale, setLocale] = useState(lead.locale);
   const [template, setTemplate] = useState(getDefaultTemplate(lead));
-  const [productId, setProductId] = useState(initialProductId);
-  const product = products.find(({ id }) => id === productId);
+  const [product, setProduct] = useState(fixedProduct);
   const productMessage = useProductMessage(lead, product, locale);
   const text = productMessage.text ?? buildMessage(template, locale);
 
@@ -44,28 +44,36 @@ export function MessageSheet({ lead, products, initialProductId, onClose }: Mess
       title={t('leads.message.title', { name: getFirstName(lead.name) })}
       onClose={onClose}
     >
-      <Row wrap role="radiogroup" aria-label={t('leads.message.choose')} style={styles.templates}>
-        {TEXT_TEMPLATES.map((name) => (
-          <Chip
-            key={name}
-            label={t(`leads.message.${name}`)}
-            isSelected={!product && name === template}
-            onPress={() => {
-              setTemplate(name);
-              setProductId(undefined);
-            }}
-          />
-        ))}
-        {products.map(({ id, name }) => (
-          <Chip
-            key={id}
-            icon="pricetag-outline"
-            label={name}
-            isSelected={id === productId}
-            onPress={() => setProductId(id)}
-          />
-        ))}
-      </Row>
+      {!fixedProduct && (
+        <Row
+          wrap
+          gap="none"
+          role="radiogroup"
+          aria-label={t('leads.message.choose')}
+          style={styles.templates}
+        >
+          {TEXT_TEMPLATES.map((name) => (
+            <Chip
+              key={name}
+              label={t(`leads.message.${name}`)}
+              isSelected={!product && name === template}
+              onPress={() => {
+                setTemplate(name);
+                setProduct(undefined);
+              }}
+            />
+          ))}
+          {products.map((option) => (
+            <Chip
+              key={option.id}
+              icon="pricetag-outline"
+              label={option.name}
+              isSelected={option.id === product?.id}
+              onPress={() => setProduct(option)}
+            />
+          ))}
+        </Row>
+      )}
       <View style={styles.preview}>
         <Text style={styles.bubble}>{text}</Text>
         <Text variant="caption" color="textSecondary" align="right">
@@ -95,7 +103,7 @@ export function MessageSheet({ lead, products, initialProductId, onClose }: Mess
 }
 
 const styles = StyleSheet.create({
-  templates: { rowGap: 0 },
+  templates: { columnGap: spacing.sm },
   preview: { gap: spacing.xs, paddingLeft: spacing.xxl },
   bubble: {
     padding: spacing.md,

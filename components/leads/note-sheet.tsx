@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { MAX_NOTE_LENGTH, parseNote } from '@domain/lead';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -9,6 +10,9 @@ import { useAddNote } from '@/store/api/leads';
 import { getErrorMessage, getFieldErrorMessage } from '@/utils/error-message';
 import { playSuccessHaptic } from '@/utils/haptics';
 import { useNoteDraft } from './use-note-draft';
+
+/** A sheet dismisses the keyboard as it opens, so the input takes focus once it has slid in. */
+const FOCUS_DELAY_MS = 500;
 
 interface NoteSheetProps {
   leadId: string;
@@ -20,6 +24,12 @@ function NoteForm({ leadId, onClose }: NoteSheetProps) {
   const [draft, setDraft] = useNoteDraft(leadId);
   const [fieldError, setFieldError] = useState<string>();
   const addNote = useAddNote(leadId, { onSaved: () => setDraft('') });
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   const saveNote = () => {
     const note = parseNote(draft);
@@ -35,7 +45,7 @@ function NoteForm({ leadId, onClose }: NoteSheetProps) {
   return (
     <>
       <TextField
-        autoFocus
+        ref={inputRef}
         multiline
         label={t('leads.note.label')}
         hint={t('leads.note.hint')}

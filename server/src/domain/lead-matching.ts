@@ -1,13 +1,12 @@
 import type { FilterableProduct } from './catalog-filter.ts';
+import { calculateCommission, type Pricing } from './commission.ts';
 import type { ProductCategory, TravellerTag } from './product.ts';
 import { normalizeSearchText } from './text.ts';
 
-interface MatchableProduct extends Pick<
-  FilterableProduct,
-  'id' | 'category' | 'tags' | 'searchTitle' | 'searchText'
-> {
-  slotCapacity: number | null;
-}
+type MatchableProduct = Pricing &
+  Pick<FilterableProduct, 'id' | 'category' | 'tags' | 'searchTitle' | 'searchText'> & {
+    slotCapacity: number | null;
+  };
 
 interface LeadInterest {
   interest: string;
@@ -60,7 +59,7 @@ function scoreKeyword(product: MatchableProduct, keyword: RegExp): number {
   return keyword.test(product.searchText) ? SCORES.textWord : 0;
 }
 
-/** The products that best fit a lead's interest and can take its party, best first. */
+/** The products that best fit a lead's interest and can take its party; commission breaks a tie. */
 export function matchProducts<Product extends MatchableProduct>(
   products: readonly Product[],
   lead: LeadInterest,
@@ -80,8 +79,14 @@ export function matchProducts<Product extends MatchableProduct>(
 
   const candidates = products
     .filter((product) => product.id === lead.productId || canTakeParty(product))
-    .map((product) => ({ product, score: scoreProduct(product) }))
-    .sort((first, second) => second.score - first.score);
+    .map((product) => ({
+      product,
+      score: scoreProduct(product),
+      commissionMxn: calculateCommission(product, { adults: lead.partySize, children: 0 }),
+    }))
+    .sort(
+      (first, second) => second.score - first.score || second.commissionMxn - first.commissionMxn,
+    );
   // Once the interest names a category or title, products that only share a tag are left out.
   const minScore = Math.min(candidates[0]?.score ?? 0, SCORES.category);
   return candidates

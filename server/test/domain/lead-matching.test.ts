@@ -2,13 +2,28 @@ import { describe, expect, it } from 'vitest';
 import { matchProducts } from '../../src/domain/lead-matching.ts';
 import type { ProductCategory, TravellerTag } from '../../src/domain/product.ts';
 
+const PRICING = {
+  priceAdultMxn: 150_000,
+  priceChildMxn: 90_000,
+  commissionType: 'percent',
+  commissionValue: 10,
+} as const;
+
 function buildProduct(
   title: string,
   category: ProductCategory,
   tags: TravellerTag[],
   slotCapacity: number | null = null,
 ) {
-  return { id: title, searchTitle: title, searchText: title, category, tags, slotCapacity };
+  return {
+    ...PRICING,
+    id: title,
+    searchTitle: title,
+    searchText: title,
+    category,
+    tags,
+    slotCapacity,
+  };
 }
 
 const PRODUCTS = [
@@ -43,6 +58,16 @@ describe('matchProducts', () => {
 
   it('leaves out a product whose capacity is below the party size', () => {
     expect(matchIds('Private catamaran', 12)).toEqual(['isla mujeres']);
+  });
+
+  it('ranks equal matches by commission', () => {
+    const lowerCommission = buildProduct('first cenote', 'cenote', []);
+    const higherCommission = {
+      ...buildProduct('second cenote', 'cenote', []),
+      commissionValue: 15,
+    };
+    const lead = { interest: 'Cenotes', partySize: 3, productId: null };
+    expect(matchProducts([lowerCommission, higherCommission], lead)[0]).toBe(higherCommission);
   });
 
   it('puts the requested product first', () => {

@@ -70,11 +70,18 @@ describe('after reassignment', () => {
     expect((await assignee.api.get(`/leads/${lead.id}`)).status).toBe(404);
   });
 
-  it("hides the former partner's notes and sales", async () => {
+  it("hides the former partner's notes and timeline", async () => {
     await createTestSale(server, assignee, { leadId: lead.id });
     await reassignLead();
     const { body } = await otherPartner.api.get(`/leads/${lead.id}`);
-    expect(body).toMatchObject({ activities: [{ type: 'assigned' }], sales: [] });
+    expect(body.activities).toMatchObject([{ type: 'assigned' }]);
+  });
+
+  it("hides the former partner's sales", async () => {
+    await createTestSale(server, assignee, { leadId: lead.id });
+    await reassignLead();
+    const { body } = await otherPartner.api.get('/sales').query({ leadId: lead.id });
+    expect(body.items).toEqual([]);
   });
 
   it("protects the former partner's note from deletion", async () => {
@@ -87,6 +94,6 @@ describe('after reassignment', () => {
     await reassignLead();
     await payTestSale(server, sale);
     const { body } = await otherPartner.api.get(`/leads/${lead.id}`);
-    expect(body.activities[0]).toMatchObject({ type: 'won', saleId: null });
+    expect(body.activities[0]).toMatchObject({ type: 'won', saleId: null, productName: null });
   });
 });

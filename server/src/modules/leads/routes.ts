@@ -40,7 +40,7 @@ export const leadRoutes = [
   defineRoute({
     method: 'get',
     path: '/leads/:id',
-    summary: 'A lead with its timeline and linked sales',
+    summary: 'A lead with its timeline and private notes',
     access: 'partner',
     params: idParamsSchema,
     response: leadDetailSchema,

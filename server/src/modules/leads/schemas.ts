@@ -8,7 +8,6 @@ import {
   MAX_LOST_REASON_LENGTH,
   parseLostReason,
 } from '../../domain/lead.ts';
-import { SALE_STATES } from '../../domain/sale-state.ts';
 import {
   fromOptionalParser,
   instantInputSchema,
@@ -48,27 +47,15 @@ const activitySchema = z
     text: z.string().nullable(),
     followUpAt: z.date().nullable(),
     saleId: z.string().nullable(),
+    productName: z.string().nullable(),
     createdAt: z.date(),
   })
   .meta({ id: 'LeadActivity' });
-
-const linkedSaleSchema = z
-  .object({
-    id: z.string(),
-    code: z.string(),
-    productName: z.string(),
-    date: z.string(),
-    state: z.enum(SALE_STATES),
-    totalMxn: z.int(),
-    shareMxn: z.int(),
-  })
-  .meta({ id: 'LeadSale' });
 
 export const leadDetailSchema = z
   .object({
     ...leadSchema.shape,
     activities: z.array(activitySchema),
-    sales: z.array(linkedSaleSchema),
   })
   .meta({ id: 'LeadDetail' });
 
