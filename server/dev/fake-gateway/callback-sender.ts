@@ -1,7 +1,7 @@
 import { signMessage } from '../../src/tokens.ts';
 
 /** `delay` keeps callbacks until `release`; `drop` loses them. */
-export type CallbackMode = 'deliver' | 'delay' | 'drop';
+type CallbackMode = 'deliver' | 'delay' | 'drop';
 
 const RETRY_DELAYS_MS = [500, 2000, 10_000, 60_000];
 

@@ -3,7 +3,7 @@ export const TEST_CARDS = {
   declined: '4000 0000 0000 0002',
   authenticated: '4000 0000 0000 3220',
 };
-export type CardOutcome = keyof typeof TEST_CARDS;
+type CardOutcome = keyof typeof TEST_CARDS;
 
 export interface CardFields {
   cardNumber: string;

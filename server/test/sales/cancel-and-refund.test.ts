@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { refunds } from '../../src/db/schema/sales.ts';
 import { DAY_MS } from '../../src/domain/calendar.ts';
 import { applyIntent } from '../../src/modules/sales/apply-intent.ts';
@@ -65,6 +65,18 @@ describe('cancelling', () => {
     await gateway.captureIntent(intentId);
     const { status, body } = await cancelSale(partner, sale);
     expect([status, body.details]).toEqual([409, { state: 'paid' }]);
+  });
+
+  it('is refused when the sale is paid just after its intent was read', async () => {
+    const { partner, sale, intentId } = await createOpenedSale(server);
+    const staleIntent = await server.dependencies.paymentGateway.getIntent(intentId);
+    const getIntent = vi.spyOn(server.dependencies.paymentGateway, 'getIntent');
+    onTestFinished(() => getIntent.mockRestore());
+    getIntent.mockImplementationOnce(async () => {
+      await gateway.captureIntent(intentId);
+      return staleIntent;
+    });
+    expect((await cancelSale(partner, sale)).body.details).toEqual({ state: 'paid' });
   });
 
   it('is refused after expiry', async () => {

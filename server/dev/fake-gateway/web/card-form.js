@@ -1,3 +1,4 @@
+/* global addEventListener, document, location, parent, ResizeObserver */
 const { cardNumber, expiry, securityCode } = document.forms[0].elements;
 
 function groupDigitsWhileTyping(input, groupPattern, separator, maxDigitCount) {

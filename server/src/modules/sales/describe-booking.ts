@@ -1,3 +1,4 @@
+import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import type { Config } from '../../config.ts';
 import { toCancunDate, toCancunTime } from '../../domain/calendar.ts';
 import { formatDate } from '../../domain/date-format.ts';
@@ -51,6 +52,10 @@ export function describeBooking(config: Config, booking: Booking, locale: Locale
     whatToBring: product.whatToBring.map((item) => item[locale]),
     cancellationPolicy: product.cancellationPolicy?.[locale] ?? text.defaultCancellationPolicy,
     linkUrl: buildPaymentLinkUrl(config, sale),
+    mailFooter: text.mailFooter(
+      config.OPERATOR_NAME,
+      parsePhoneNumberWithError(config.SUPPORT_PHONE).formatInternational(),
+    ),
     supportUrl: buildWhatsAppUrl(config.SUPPORT_PHONE, text.supportGreeting(code)),
   };
 }

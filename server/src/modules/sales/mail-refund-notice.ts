@@ -25,7 +25,11 @@ export async function mailRefundNotice(
   if (!booking.refund) throw new Error(`Sale ${saleId} has no refund`);
   const { customerEmail, customerLocale: locale } = booking.sale;
   const text = bookingText[locale];
-  const { productName, longDate, code, supportUrl } = describeBooking(config, booking, locale);
+  const { productName, longDate, code, supportUrl, mailFooter } = describeBooking(
+    config,
+    booking,
+    locale,
+  );
   const { title, message } = describeRefund(booking.refund, locale);
   await mailer.send(
     renderMessageMail({
@@ -33,11 +37,7 @@ export async function mailRefundNotice(
       locale,
       title,
       subject: `${title} · ${code}`,
-      paragraphs: [
-        `${productName} · ${longDate} · ${code}`,
-        message,
-        text.mailFooter(config.OPERATOR_NAME, config.SUPPORT_PHONE),
-      ],
+      paragraphs: [`${productName} · ${longDate} · ${code}`, message, mailFooter],
       action: { label: text.contactSupport, url: supportUrl },
     }),
   );

@@ -27,7 +27,6 @@ export async function renderVoucherMail(
     { title: text.whatToBring, body: whatToBring.join(' · ') },
     { title: text.cancellationPolicy, body: description.cancellationPolicy },
   ].filter(({ body }) => body);
-  const footer = text.mailFooter(config.OPERATOR_NAME, config.SUPPORT_PHONE);
 
   const textBlocks = [
     title,
@@ -36,7 +35,7 @@ export async function renderVoucherMail(
     `${text.openVoucher}: ${description.linkUrl}`,
     location.mapUrl && `${text.openMap}: ${location.mapUrl}`,
     ...sections.map((section) => `${section.title}\n${section.body}`),
-    footer,
+    description.mailFooter,
   ];
   return {
     to: customerEmail,
@@ -49,7 +48,6 @@ export async function renderVoucherMail(
       booking: description,
       rows,
       sections,
-      footer,
       qrContentId: QR_CONTENT_ID,
     }),
     attachments: [
