@@ -91,6 +91,12 @@ describe('GET /sales/:id', () => {
     ]);
   });
 
+  it("also names the product in the customer's language", async () => {
+    const partner = await createTestPartner(server);
+    const sale = await createTestSale(server, partner, { customerLocale: 'en' });
+    expect(sale.customerProductName).toBe('Isla Mujeres by catamaran');
+  });
+
   it('has the timeline and the pay date of a checked-in sale', async () => {
     const partner = await createTestPartner(server);
     const sale = await createTestSale(server, partner);

@@ -75,6 +75,7 @@ export function toSaleDetail(row: SaleRow, context: ViewContext, history: SaleHi
     ...toSaleSummary(row, context),
     ...history,
     meetingPoint: row.product.meetingPoint[context.locale],
+    customerProductName: row.product.name[row.sale.customerLocale],
     paymentLinkUrl: buildPaymentLinkUrl(context.config, row.sale),
   };
 }

@@ -118,6 +118,7 @@ const privateDetailFields = {
   customerPhone: z.string(),
   customerEmail: z.string(),
   customerLocale: localeSchema,
+  customerProductName: z.string().meta({ description: 'The product name in customerLocale' }),
   flightNumber: z.string().nullable(),
   pickupLocation: z.string().nullable(),
   notes: z.string().nullable(),
