@@ -1,10 +1,11 @@
 import { runCommand } from '../src/commands/run-command.ts';
 import { readConfig } from '../src/config.ts';
 import { migrateDatabase } from '../src/db/migrate-database.ts';
-import { users } from '../src/db/schema/accounts.ts';
 import { createDependencies } from '../src/dependencies.ts';
 import { startServer } from '../src/start-server.ts';
+import { printTestLogins } from './demo/print-test-logins.ts';
 import { seedDemoData } from './demo/seed-demo-data.ts';
+import { discardUnfinishedSeed, seedIfEmpty } from './demo/seed-once.ts';
 import { createDatabaseIntentStore } from './fake-gateway/database-intent-store.ts';
 import { startFakeGateway } from './fake-gateway/start-fake-gateway.ts';
 import { findNetworkAddress } from './find-network-address.ts';
@@ -27,9 +28,11 @@ await runCommand(async () => {
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
   });
 
-  await createDatabaseIfAbsent(databaseUrl);
-  await migrateDatabase(databaseUrl);
+  // A second start fails here, on the ports, before it can discard a seed that is still running.
   await startMailInbox(smtpPort, inboxPort);
+  await createDatabaseIfAbsent(databaseUrl);
+  await discardUnfinishedSeed(databaseUrl);
+  await migrateDatabase(databaseUrl);
 
   const dependencies = { ...createDependencies(config), pushSender: loggingPushSender };
   const gateway = await startFakeGateway({
@@ -40,12 +43,16 @@ await runCommand(async () => {
     publicHostname: new URL(config.PUBLIC_URL).hostname,
     store: createDatabaseIntentStore(dependencies.pool),
   });
-  if ((await dependencies.db.$count(users)) === 0) await seedDemoData(dependencies, gateway);
+  await seedIfEmpty(dependencies, () => {
+    console.log('Creating the demo data, on this first start only…');
+    return seedDemoData(dependencies, gateway);
+  });
   // Expo serves the preview on port 8081 or, when that is taken, on one of the next.
   await startServer(dependencies, { allowedOrigins: [/:808\d$/] });
 
   console.log(`Server   ${config.PUBLIC_URL}`);
   console.log(`Console  http://localhost:${port}/console`);
   console.log(`Inbox    http://localhost:${inboxPort}`);
+  printTestLogins();
   process.send?.({ apiUrl: config.PUBLIC_URL });
 });
