@@ -21,13 +21,17 @@ export function useDateFormat() {
       const key = RELATIVE_DAY_KEYS.get(countDaysBetween(toCancunDate(new Date()), date));
       return key ? t(key) : capitalizeText(formatDate(date, locale, style));
     };
+    /** `Today 09:41` or `13 Jan 09:41`. */
+    const formatInstant = (instant: Date | string) =>
+      `${formatDay(toCancunDate(instant), 'dayMonth')} ${toCancunTime(instant)}`;
     return {
       formatDay,
       formatDate: (date: string, style: DateStyle = 'weekdayDayMonth') =>
         formatDate(date, locale, style),
-      /** `Today 09:41` or `13 Jan 09:41`. */
-      formatInstant: (instant: Date | string) =>
-        `${formatDay(toCancunDate(instant), 'dayMonth')} ${toCancunTime(instant)}`,
+      formatInstant,
+      /** `formatInstant` for the middle of a sentence: `today 09:41`. */
+      formatInlineInstant: (instant: Date | string) =>
+        formatInstant(instant).replace(/^./, (letter) => letter.toLowerCase()),
       /** The largest whole unit: `12 min`, `2 h` or `3 d`. */
       formatElapsed(instant: Date | string, now: Date) {
         const minuteCount = Math.max(

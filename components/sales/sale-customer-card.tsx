@@ -8,7 +8,7 @@ import { formatPhone } from '@/utils/phone';
 
 export function SaleCustomerCard({ sale, state }: { sale: FullSale; state: SaleState }) {
   const { t } = useTranslation();
-  const { formatInstant } = useDateFormat();
+  const { formatInlineInstant } = useDateFormat();
 
   function describeVoucher() {
     if (state === 'awaiting_payment') return t('sales.voucher.afterPayment');
@@ -16,7 +16,7 @@ export function SaleCustomerCard({ sale, state }: { sale: FullSale; state: SaleS
     if (!sale.voucher) return null;
     const { deliveryState, sentAt } = sale.voucher;
     return t(`sales.voucher.${deliveryState}`, {
-      time: sentAt && formatInstant(sentAt).toLowerCase(),
+      time: sentAt && formatInlineInstant(sentAt),
     });
   }
 

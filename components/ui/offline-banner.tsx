@@ -13,12 +13,12 @@ interface OfflineBannerProps {
 /** Shows only while the phone is offline or the data on screen could not be refreshed. */
 export function OfflineBanner({ query, message }: OfflineBannerProps) {
   const { t } = useTranslation();
-  const { formatInstant } = useDateFormat();
+  const { formatInlineInstant } = useDateFormat();
   const isOnline = useIsOnline();
   if (isOnline && !query?.isRefetchError) return null;
 
   const defaultMessage = query?.dataUpdatedAt
-    ? t('common.lastUpdated', { time: formatInstant(new Date(query.dataUpdatedAt)).toLowerCase() })
+    ? t('common.lastUpdated', { time: formatInlineInstant(new Date(query.dataUpdatedAt)) })
     : t('common.connectToContinue');
   return (
     <Banner

@@ -1,0 +1,121 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
+import { Linking } from 'react-native';
+import { PaymentQrScreen } from '@/app/sales/payment-qr-screen';
+import { SaleScreen } from '@/app/sales/sale-screen';
+import { getRequestBodies, mockApi } from '../support/mock-api';
+import { getCurrentRoute, renderScreen } from '../support/render';
+import { createSale } from './sale-fixtures';
+
+const PAID = {
+  state: 'paid',
+  voucher: { id: 'voucher-1', qrPayload: 'payload', deliveryState: 'failed', sentAt: null },
+};
+
+async function openSale(overrides = {}, component = SaleScreen) {
+  mockApi.onGet('/sales/sale-1').reply(200, createSale(overrides));
+  const result = await renderScreen(component, {
+    params: { saleId: 'sale-1' },
+    routeNames: ['NewSale', 'ProductPicker'],
+  });
+  await screen.findByText(/3,000/);
+  return result;
+}
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const getOpenedUrl = () => decodeURIComponent(Linking.openURL.mock.calls[0][0]);
+
+describe('a sale that awaits payment', () => {
+  it("sends the link by WhatsApp in the customer's language", async () => {
+    await openSale({ customerLocale: 'es', customerProductName: 'Isla Mujeres en catamarán' });
+    await pressButton('Send via WhatsApp');
+    expect(getOpenedUrl()).toMatch(
+      /^https:\/\/wa\.me\/12125550123\?text=¡Hola, Emily!.*en catamarán.*2 adultos.*MX\$3,000.*\/pay\/token$/s,
+    );
+  });
+
+  it('copies the message when WhatsApp cannot open', async () => {
+    await openSale();
+    Linking.openURL.mockRejectedValue(new Error('No activity found'));
+    await pressButton('Send via WhatsApp');
+    expect(Clipboard.setStringAsync).toHaveBeenCalledWith(expect.stringContaining('/pay/token'));
+  });
+
+  it('shares the link through the system sheet', async () => {
+    const { services } = await openSale();
+    await pressButton('Share');
+    expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining('/pay/token'));
+  });
+
+  it('shows no commission beside the QR', async () => {
+    await openSale({}, PaymentQrScreen);
+    expect(screen.queryByText(/earn|commission|\$300/i)).not.toBeOnTheScreen();
+  });
+
+  it('shows no commission or payout while commission is hidden', async () => {
+    await openSale();
+    await pressButton('Hide commission');
+    expect(screen.queryByText(/earn|commission|payout|\$300/i)).not.toBeOnTheScreen();
+  });
+
+  it('is cancelled after a confirmation', async () => {
+    await openSale();
+    const cancelledSale = createSale({ state: 'cancelled' });
+    mockApi.onPost('/sales/sale-1/cancel').reply(200, cancelledSale);
+    mockApi.onGet('/sales/sale-1').reply(200, cancelledSale);
+    await pressButton('Cancel sale');
+    await pressButton('Yes, cancel it');
+    expect(await screen.findByText(/The link was cancelled/)).toBeOnTheScreen();
+  });
+});
+
+describe('a sale past its expiry', () => {
+  const OVERDUE = { expiresAt: new Date(Date.now() - 1000).toISOString() };
+
+  it('acceptance check 6: shows as expired before the server stores that state', async () => {
+    await openSale(OVERDUE);
+    expect(screen.getByText('Expired')).toBeOnTheScreen();
+  });
+
+  it('can be created again with the same customer', async () => {
+    await openSale(OVERDUE);
+    await pressButton('Create again');
+    expect(getCurrentRoute().params).toMatchObject({
+      productId: 'product-1',
+      prefill: { customerName: 'Emily Carter', slot: '09:00' },
+    });
+  });
+});
+
+describe('a paid sale', () => {
+  it('cannot be cancelled', async () => {
+    await openSale(PAID);
+    expect(screen.queryByRole('button', { name: 'Cancel sale' })).not.toBeOnTheScreen();
+  });
+
+  it('resends the voucher to a corrected address', async () => {
+    await openSale(PAID);
+    mockApi.onPost('/sales/sale-1/voucher/resend').reply(200, createSale(PAID));
+    await pressButton(/The voucher didn’t arrive/);
+    fireEvent.changeText(await screen.findByLabelText('Email'), 'emily.carter@example.com');
+    await pressButton('Send voucher');
+    expect(getRequestBodies('post', '/sales/sale-1/voucher/resend')).toEqual([
+      { customerEmail: 'emily.carter@example.com' },
+    ]);
+  });
+
+  it('requests a change from support with the booking code', async () => {
+    await openSale(PAID);
+    await pressButton('Request a change');
+    expect(getOpenedUrl()).toMatch(/^https:\/\/wa\.me\/529985550100\?text=.*K7M4-Q9XT/);
+  });
+
+  it('starts another sale for the same customer at the product picker', async () => {
+    await openSale(PAID);
+    await pressButton('Sell another to this customer');
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'ProductPicker',
+      params: { prefill: { customerPhone: '+12125550123' } },
+    });
+  });
+});

@@ -1,0 +1,200 @@
+import { CATAMARANS } from '../../server/dev/demo/catalog/catamarans.ts';
+import { seedDemoCatalog } from '../../server/dev/demo/catalog/seed-demo-catalog.ts';
+import { TOURS } from '../../server/dev/demo/catalog/tours.ts';
+import { TRANSFERS } from '../../server/dev/demo/catalog/transfers.ts';
+import { DAY_MS } from '../../server/src/domain/calendar.ts';
+import { checkInTestSale, refundTestSale } from '../../server/test/support/check-in-factories.ts';
+import {
+  createTestOperator,
+  createTestPartner,
+  signInTestPartner,
+} from '../../server/test/support/factories.ts';
+import { createTestSale, payTestSale } from '../../server/test/support/sale-factories.ts';
+import { createTestTeam } from '../../server/test/support/team-factories.ts';
+import { expect, test } from '../support/fixtures.ts';
+import { fillSaleForm, TEST_CUSTOMER } from '../support/sale-flow.ts';
+
+const LONG_NAME = 'Maximiliano Fernández de Córdoba y Villaseñor';
+
+async function seedCatalog(server) {
+  const operator = await createTestOperator(server);
+  const productIds = await seedDemoCatalog(server.dependencies, operator);
+  return { operator, productIds, productId: productIds.get(CATAMARANS.islaMujeres) };
+}
+
+const scrollToText = (app, key) => app.getText(app.translate(key)).scrollIntoViewIfNeeded();
+
+test('the sale form', async ({ app, server, capture }) => {
+  const { operator, productIds, productId } = await seedCatalog(server);
+  const partner = await createTestPartner(server, { locale: app.locale });
+  const submitButton = app.getButton(app.translate('sales.form.submit'));
+  await operator.api.patch(`/operator/products/${productId}`).send({ slotCapacity: 20 });
+  await createTestSale(server, partner, { productId, slot: '11:30', adults: 16 });
+  await createTestSale(server, partner, { productId, slot: '14:00', adults: 20 });
+  await app.open(partner);
+
+  const restoreAvailability = await app.breakRoute('/products/*/availability', 'error');
+  await app.navigate('NewSale', {
+    productId,
+    prefill: { date: '2027-01-13', adults: app.locale === 'es' ? 14 : 2 },
+  });
+  await capture('sale-form-loading');
+  await expect(app.getText(app.translate('sales.form.datesFailed'))).toBeVisible();
+  await capture('sale-form-dates-error');
+  await restoreAvailability();
+  await app.getText(app.translate('sales.form.datesFailed')).click();
+  await capture('sale-form-empty');
+
+  await submitButton.click();
+  await capture('sale-form-errors');
+  await app.getButton(app.translate('sales.form.countryTitle')).click();
+  await capture('sale-form-countries');
+  await app.getButton(app.translate('common.close')).click();
+
+  await fillSaleForm(
+    app,
+    app.locale === 'es' ? { ...TEST_CUSTOMER, name: LONG_NAME } : TEST_CUSTOMER,
+  );
+  await scrollToText(app, 'sales.form.notes');
+  await capture('sale-form-filled');
+  await app.getButton(app.translate('common.back')).click();
+  await capture('sale-form-discard');
+  await app.getButton(app.translate('common.keepEditing')).click();
+
+  await app.page.route(
+    `${server.url}/sales`,
+    async (route) => {
+      await operator.api.patch(`/operator/products/${productId}`).send({ priceAdultMxn: 165_000 });
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await submitButton.click();
+  await capture('sale-form-price-changed');
+  await app.breakRoute('/sales', 'error');
+  await app.getButton(app.translate('sales.form.acceptAmounts')).click();
+  await capture('sale-form-no-answer');
+
+  await app.setOffline(true);
+  await app.restart();
+  await app.navigate('NewSale', { productId });
+  await capture('sale-form-offline-draft');
+
+  await app.setOffline(false);
+  await app.restart();
+  await app.navigate('NewSale', { productId: productIds.get(TRANSFERS.airportTransfer) });
+  await app.getButton(app.translate('catalog.hideCommission')).click();
+  await scrollToText(app, 'sales.form.flightNumber');
+  await capture('sale-form-transfer-hidden');
+});
+
+test('the sales list and each state of a sale', async ({ app, server, capture }) => {
+  const { productIds, productId } = await seedCatalog(server);
+  let partner = await createTestPartner(server, { locale: app.locale });
+  const adults = app.locale === 'es' ? 12 : 2;
+  const sell = (customerName, overrides = {}) =>
+    createTestSale(server, partner, { productId, customerName, ...overrides });
+
+  await app.open(partner);
+  await app.openTab('Sales');
+  await capture('sales-empty');
+
+  const expired = await sell('Noah Fischer');
+  const overdue = await sell('Sofía Rey', { date: '2027-01-12' });
+  const checkedIn = await sell('Ana Beltrán', {
+    productId: productIds.get(TOURS.chichenItza),
+    slot: TOURS.chichenItza.slots[0],
+  });
+  const refunded = await sell('Jonas Berg');
+  for (const sale of [overdue, checkedIn, refunded]) await payTestSale(server, sale);
+  await refundTestSale(server, refunded);
+  await server.runJobs();
+  server.clock.advance(2 * DAY_MS);
+  await checkInTestSale(server, checkedIn);
+  partner = await signInTestPartner(server, partner);
+  const paid = await sell('Lucas Moreau', {
+    pickupLocation: 'Hotel Coral, lobby',
+    notes: 'Anniversary',
+  });
+  await payTestSale(server, paid);
+  server.inbox.setAvailable(false);
+  await server.runJobs();
+  server.clock.advance(1000);
+  const awaiting = await sell(app.locale === 'es' ? LONG_NAME : 'Emily Carter', {
+    adults,
+    customerLocale: app.locale,
+  });
+
+  await app.open(partner);
+  await app.openTab('Sales');
+  await capture('sales-list');
+  await app.page.getByRole('searchbox').last().fill('zzz');
+  await capture('sales-no-match');
+
+  for (const [name, sale] of Object.entries({
+    expired,
+    overdue,
+    checkedIn,
+    refunded,
+    paid,
+    awaiting,
+  })) {
+    await app.navigate('Sale', { saleId: sale.id });
+    await capture(`sale-${name}`);
+    if (sale !== paid) continue;
+    await app.getButton(app.translate('sales.action.resendVoucher')).click();
+    await capture('sale-resend-voucher');
+    await app.getButton(app.translate('common.close')).click();
+  }
+  await scrollToText(app, 'sales.action.cancel');
+  await capture('sale-awaiting-end');
+  await app.getButton(app.translate('sales.action.cancel')).click();
+  await capture('sale-cancel');
+  await app.getButton(app.translate('sales.cancel.keep')).click();
+  await app.navigate('PaymentQr', { saleId: awaiting.id });
+  await capture('sale-qr');
+  await payTestSale(server, awaiting);
+  await capture('sale-qr-paid');
+
+  await app.setOffline(true);
+  await app.restart();
+  await app.openTab('Sales');
+  await capture('sales-offline');
+});
+
+test("a team's sales, and the loading and error states", async ({ app, server, capture }) => {
+  const { productId } = await seedCatalog(server);
+  const { owner, member } = await createTestTeam(server);
+  const ownerSale = await createTestSale(server, owner, { productId });
+  await createTestSale(server, member, { productId, customerName: LONG_NAME });
+
+  await app.open(owner);
+  await app.openTab('Sales');
+  await app.page.getByRole('radio', { name: app.translate('sales.list.scope.team') }).click();
+  await capture('sales-team');
+  await app.setOffline(true);
+  await app.getButton(/Maximiliano/).click();
+  await capture('sale-offline-summary');
+  await app.setOffline(false);
+  await scrollToText(app, 'sales.detail.teamCommission');
+  await capture('sale-team-owner');
+
+  await app.open(member);
+  await app.navigate('NewSale', { productId });
+  await capture('sale-form-team');
+  await app.navigate('Sale', { saleId: ownerSale.id });
+  await capture('sale-teammate');
+
+  for (const failure of ['pending', 'error']) {
+    await app.breakRoute('/sales(/*)?', failure);
+    await app.open(member);
+    await app.openTab('Sales');
+    if (failure === 'error')
+      await expect(app.getText(app.translate('common.loadFailed'))).toBeVisible();
+    await capture(`sales-${failure}`);
+    await app.navigate('Sale', { saleId: ownerSale.id });
+    if (failure === 'error')
+      await expect(app.getText(app.translate('common.loadFailed'))).toBeVisible();
+    await capture(`sale-${failure}`);
+  }
+});
