@@ -1,17 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { useMe } from '@/store/api/account';
 import { type Team, useRemoveMember } from '@/store/api/team';
 import { getMemberPercent } from '@/utils/team-splits';
+import { HistoryRow } from './history-row';
 import { MemberList } from './member-list';
 import { MutationSheet } from './mutation-sheet';
 
 /** The team as a member who does not own it sees it. */
 export function MemberView({ team }: { team: Team }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const me = useMe();
   const removeMember = useRemoveMember();
   const [isLeaveOpen, setLeaveOpen] = useState(false);
@@ -19,11 +18,7 @@ export function MemberView({ team }: { team: Team }) {
     <>
       <MemberList team={team} />
       <ListGroup title={t('team.manage.title')}>
-        <ListRow
-          icon="time"
-          title={t('team.history.title')}
-          onPress={() => navigation.navigate('TeamHistory')}
-        />
+        <HistoryRow />
         <ListRow
           icon="exit"
           badgeColor="orange"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
 import type { Team } from '@/store/api/team';
+import { HistoryRow } from './history-row';
 import { MemberList } from './member-list';
 import { INITIAL_OWNER_SHEET_STATE, OwnerSheets, type OwnerSheetState } from './owner-sheets';
 import { PendingInvitations } from './pending-invitations';
@@ -37,11 +38,7 @@ export function OwnerView({ team }: { team: Team }) {
       <PendingInvitations team={team} />
       <TeamWeekSection teamId={team.id} />
       <ListGroup title={t('team.manage.title')}>
-        <ListRow
-          icon="time"
-          title={t('team.history.title')}
-          onPress={() => navigation.navigate('TeamHistory')}
-        />
+        <HistoryRow />
         <ListRow
           icon="pencil"
           badgeColor="pink"

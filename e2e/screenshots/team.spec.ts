@@ -205,3 +205,25 @@ test('an unverified invitee', async ({ app, server, capture }) => {
   await app.getButton(teamName).click();
   await capture('team-invitation-unverified');
 });
+
+test('team sales', async ({ app, server, capture }) => {
+  const { owner, member, priceAdultMxn } = await createSampleTeam(server, app);
+  const { id: productId } = await createTestProduct(server, { priceAdultMxn });
+  const ownerSale = await createTestSale(server, owner, { productId });
+  await payTestSale(server, ownerSale);
+  await createTestSale(server, member, { productId, customerName: 'Noah Becker' });
+
+  await app.open(member);
+  await app.navigate('NewSale', { productId });
+  await expect(app.getButton(app.translate('sales.form.submit'))).toBeVisible();
+  await capture('team-sale-form');
+  await app.navigate('Sale', { saleId: ownerSale.id });
+  await expect(app.getText(app.translate('sales.detail.teammateSale'))).toBeVisible();
+  await capture('team-sale-of-teammate');
+
+  await app.open(owner);
+  await app.openTab('Sales');
+  await app.page.getByRole('radio', { name: app.translate('sales.list.scope.team') }).click();
+  await expect(app.getText('Noah Becker')).toBeVisible();
+  await capture('team-sale-list');
+});

@@ -51,9 +51,9 @@ export function useTeamChanges(teamId: string | null) {
   });
 }
 
-/** `me` carries the percentages from which every screen previews the partner's share. */
+/** `me` carries the percentages that shares are previewed from; ownership decides who reads `sales`. */
 export function refetchTeam(): Promise<void> {
-  return invalidateQueryRoots('team', 'me');
+  return invalidateQueryRoots('team', 'me', 'sales');
 }
 
 /** Refetches after a refusal too, because its usual cause is a team that changed meanwhile. */
