@@ -24,7 +24,6 @@ const es = {
     },
   },
   manifest: {
-    slot: 'Horario',
     bookings: 'Reservas',
     guests: 'Personas',
     checkedIn: 'Con check-in',
@@ -89,7 +88,6 @@ const en: typeof es = {
     },
   },
   manifest: {
-    slot: 'Time',
     bookings: 'Bookings',
     guests: 'Guests',
     checkedIn: 'Checked in',

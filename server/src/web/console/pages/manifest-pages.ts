@@ -30,14 +30,15 @@ export function createDepartureTable(
     { items: departures },
     [
       {
-        label: text.sales.product,
+        label: text.sales.departure,
         getValue: (departure) => ({
-          text: departure.productName,
-          caption: manifest.bookingCount(departure.bookingCount),
+          text: `${departure.slot} · ${departure.productName}`,
+          caption: departure.isClosed
+            ? manifest.closedCaption
+            : manifest.bookingCount(departure.bookingCount),
           href: buildBookingsUrl({ ...departure, date }),
         }),
       },
-      { label: manifest.slot, getValue: ({ slot }) => slot },
       {
         label: manifest.checkedIn,
         isNumeric: true,

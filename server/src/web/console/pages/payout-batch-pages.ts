@@ -5,8 +5,9 @@ import { pageQuerySchema } from '../../../http/pagination.ts';
 import { countPayoutsNeedingAction } from '../../../modules/payouts/count-payouts.ts';
 import { createPayoutBatch } from '../../../modules/payouts/create-batch.ts';
 import { exportBatchCsv } from '../../../modules/payouts/export-batch-csv.ts';
-import { getPayoutBatch } from '../../../modules/payouts/get-batch.ts';
+import { getBatchProgress, selectTransfers } from '../../../modules/payouts/get-batch.ts';
 import { listPayoutBatches } from '../../../modules/payouts/list-batches.ts';
+import { maskAccount } from '../../../modules/payouts/mask-account.ts';
 import { sendCsv } from '../../../rendering/render-csv.ts';
 import { createConfirmView, createTable } from '../blocks.ts';
 import { definePage } from '../define-page.ts';
@@ -98,13 +99,15 @@ const batchDetailPage = definePage({
   render: async ({ dependencies, text, format, params, query }) => {
     const { payouts, common } = text;
     const { batches, transferStates } = payouts;
-    const batch = await getPayoutBatch(dependencies.db, params.id);
+    const batch = await getBatchProgress(dependencies.db, params.id);
     const url = `/console/payouts/batches/${batch.id}`;
     // A batch's transfers never change order, so an offset is a stable cursor.
     const endIndex = query.cursor + TRANSFER_PAGE_SIZE;
     const page = {
-      items: batch.transfers.slice(query.cursor, endIndex),
-      nextCursor: endIndex < batch.transfers.length ? String(endIndex) : null,
+      items: await selectTransfers(dependencies.db, batch.id)
+        .offset(query.cursor)
+        .limit(TRANSFER_PAGE_SIZE),
+      nextCursor: endIndex < batch.payoutCount ? String(endIndex) : null,
     };
     return {
       title: batches.batch,
@@ -131,9 +134,9 @@ const batchDetailPage = definePage({
         createTable(page, [
           {
             label: batches.beneficiary,
-            getValue: ({ legalName, account, payoutId }) => ({
+            getValue: ({ legalName, clabe, payoutId }) => ({
               text: legalName,
-              caption: formatAccount(account),
+              caption: formatAccount(maskAccount(clabe)),
               href: `/console/payouts/${payoutId}`,
             }),
           },

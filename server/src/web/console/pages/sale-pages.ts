@@ -36,7 +36,7 @@ const saleListPage = definePage({
           type: 'filters',
           fields: [
             createSearchField(sales.search, query.q),
-            { name: 'date', control: 'date', label: sales.departureDate, value: query.date },
+            { name: 'date', control: 'date', label: sales.departure, value: query.date },
             { name: 'sellerId', control: 'hidden', value: query.sellerId },
           ],
           chips: {
@@ -209,7 +209,12 @@ const saleDetailPage = definePage({
           type: 'stats',
           items: [
             { label: common.total, value: `${formatMoney(sale.totalMxn)} MXN` },
-            { label: common.commission, value: formatMoney(sale.commissionMxn), tone: 'success' },
+            {
+              label:
+                sale.state === 'checked_in' ? sales.earnedCommission : sales.unearnedCommission,
+              value: formatMoney(sale.commissionMxn),
+              tone: sale.state === 'checked_in' ? 'success' : undefined,
+            },
           ],
         },
         { type: 'details', title: sales.shares, rows: shareRows },

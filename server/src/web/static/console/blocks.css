@@ -33,6 +33,11 @@
   gap: 4px;
   padding: 20px;
   border-radius: 24px;
+  background:
+    radial-gradient(circle at 92% 0, rgb(255 255 255 / 9%) 0 130px, transparent 131px),
+    radial-gradient(circle at 0 100%, rgb(255 255 255 / 9%) 0 80px, transparent 81px),
+    var(--primary);
+  color: #fff;
 }
 .hero-value {
   font-size: 38px;
@@ -71,7 +76,7 @@
   padding: 12px;
   border-radius: 16px;
 }
-.stats > [class=''] {
+.stats .plain {
   background: var(--surface);
 }
 .stats dt {
@@ -191,8 +196,11 @@
   background: var(--neutral-tint);
   object-fit: cover;
 }
+.images .document {
+  grid-column: 1 / -1;
+}
 .images .document img {
-  aspect-ratio: 1;
+  max-height: 320px;
   object-fit: contain;
 }
 .images figcaption {

@@ -25,6 +25,17 @@ textarea {
 :is(input, select, textarea) {
   scroll-margin-block: 40px 180px;
 }
+:is(input:not([type='checkbox'], [type='radio']), select, textarea):focus-visible {
+  outline-offset: -1px;
+}
+.field.select select {
+  padding-right: 40px;
+  background-image: url('/static/console/chevron.svg');
+  background-position: right 14px center;
+  background-repeat: no-repeat;
+  text-overflow: ellipsis;
+  appearance: none;
+}
 input::file-selector-button {
   margin: -6px 12px -6px -6px;
   padding: 8px 14px;
@@ -90,7 +101,18 @@ input::file-selector-button {
 .filters .field {
   flex: 1 1 140px;
 }
-.filters .field > label {
+.filters .field.date {
+  flex: 1 1 210px;
+  flex-direction: row;
+  align-items: center;
+  padding-left: 16px;
+  border-radius: 23px;
+  background: #f1f5f9;
+}
+.filters .field.date label {
+  flex: none;
+}
+.filters .field:not(.date) > label {
   position: absolute;
   clip-path: inset(50%);
 }
@@ -99,12 +121,13 @@ input::file-selector-button {
   flex: 3 1 220px;
 }
 .filters .field :is(input, select) {
+  min-width: 0;
   height: 46px;
   min-height: 0;
-  padding: 0 16px;
+  padding-block: 0;
   border-color: transparent;
   border-radius: 23px;
-  background: #f1f5f9;
+  background-color: #f1f5f9;
   text-overflow: ellipsis;
 }
 .filters .field.search input {

@@ -1,6 +1,7 @@
 // Progressive enhancements; every form also works without them.
 
-let hasUnsavedInput = false;
+// A refused form comes back with input that is still unsaved.
+let hasUnsavedInput = document.querySelector('.form [aria-invalid="true"]') !== null;
 
 document.addEventListener('input', (event) => {
   if (event.target.closest('.form')) hasUnsavedInput = true;

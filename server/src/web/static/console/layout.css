@@ -117,6 +117,17 @@ button:active {
   font-size: 14px;
   white-space: nowrap;
 }
+@media (max-width: 699px) {
+  .page-header .actions:has(> :nth-child(2)) {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    width: 100%;
+  }
+  .page-header .actions .button {
+    padding-inline: 12px;
+    white-space: normal;
+  }
+}
 .button.danger-text {
   border-color: #fca5a5;
   color: var(--danger);
@@ -145,23 +156,20 @@ button:active {
   gap: 8px;
 }
 
-.welcome,
-.hero {
-  background:
-    radial-gradient(circle at 92% 0, rgb(255 255 255 / 9%) 0 130px, transparent 131px),
-    radial-gradient(circle at 0 100%, rgb(255 255 255 / 9%) 0 80px, transparent 81px),
-    var(--primary);
-  color: #fff;
-}
 .welcome {
   position: relative;
   display: flex;
   flex-direction: column;
   justify-content: space-between;
-  gap: 40px;
+  gap: 120px;
   margin: 12px;
   padding: 24px;
   border-radius: 28px;
+  background:
+    linear-gradient(rgb(2 24 72 / 55%), transparent 35% 50%, rgb(2 24 72 / 85%)),
+    url('/static/console/welcome.jpg') center 40% / cover,
+    var(--primary);
+  color: #fff;
 }
 .welcome .brand,
 .welcome .text-button {

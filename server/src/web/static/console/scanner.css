@@ -82,6 +82,9 @@ video:not([hidden]) + .viewfinder {
   color: var(--result-color);
   font-size: 56px;
 }
+.scan-result .ionicon-stroke-width {
+  stroke-width: 56px;
+}
 .scan-result h2 {
   font-size: 38px;
   line-height: 44px;
@@ -113,4 +116,32 @@ video:not([hidden]) + .viewfinder {
   border-color: #fff;
   background: none;
   color: #fff;
+}
+
+@media (max-height: 700px) {
+  .scan-result {
+    padding-block: 12px;
+  }
+  .scan-result > .stack {
+    gap: 8px;
+  }
+  .scan-result .badge {
+    font-size: 32px;
+  }
+  .scan-result h2 {
+    font-size: 30px;
+    line-height: 36px;
+  }
+  .scan-result .detail-row {
+    padding-block: 2px;
+  }
+  .camera {
+    gap: 12px;
+    min-height: 200px;
+  }
+  video[hidden] + .viewfinder {
+    width: 96px;
+    height: 96px;
+    font-size: 40px;
+  }
 }

@@ -64,22 +64,33 @@ td.numeric {
     gap: 8px;
   }
   tbody tr {
-    display: grid;
-    grid-template-columns: repeat(2, minmax(0, 1fr));
+    display: flex;
+    flex-wrap: wrap;
     gap: 8px 12px;
     padding: 12px 14px;
     border: 1px solid var(--border);
     border-radius: 16px;
   }
   td {
+    flex: 0 0 calc(50% - 6px);
+    min-width: 0;
     padding: 0;
   }
-  td:first-child,
-  td:has(.actions) {
-    grid-column: 1 / -1;
+  td:first-child {
+    flex: 1 1 51%;
+    order: -1;
     font-size: 16px;
   }
-  td:not(:first-child, :has(.actions))::before {
+  /* The row's first pill sits beside its title. */
+  td.row-status {
+    flex: 0 1 auto;
+    order: -1;
+    max-width: 100%;
+  }
+  td:has(.actions) {
+    flex-basis: 100%;
+  }
+  td:not(:first-child, .row-status, :has(.actions))::before {
     display: block;
     color: var(--text-secondary);
     font-size: 12px;
@@ -124,9 +135,25 @@ td.numeric {
     text-align: right;
     white-space: nowrap;
   }
+  /* A manifest has one table per departure; fixed widths align their columns. */
+  .printable table {
+    table-layout: fixed;
+  }
+  .printable th:first-child {
+    width: 19%;
+  }
+  .printable th.screen-only {
+    width: 250px;
+  }
   td .actions {
     flex-wrap: nowrap;
     justify-content: end;
+  }
+}
+
+@media screen and (min-width: 700px) {
+  .printable table {
+    min-width: 960px;
   }
 }
 
