@@ -23,8 +23,9 @@ export function LeadsScreen() {
   // Null while the search field is closed.
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;
-  const q = useDebouncedValue(searchText?.trim() ?? '');
-  const query = useLeads(isSearching && q ? { q } : { state: filter });
+  const debouncedText = useDebouncedValue(searchText?.trim() ?? '');
+  const q = isSearching ? debouncedText : '';
+  const query = useLeads(q ? { q } : { state: filter });
   const { data: counts } = useLeadCounts();
   const hasNoLeads = !!counts && !counts.open && !counts.won && !counts.lost;
 

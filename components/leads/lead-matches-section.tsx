@@ -36,14 +36,11 @@ function MatchCard({ lead, match, onSendProduct }: MatchProps & { match: LeadMat
         <Column fill accessible>
           {shareMxn !== undefined && (
             <Text weight="semibold" color="success">
-              {t('leads.matchEarning', {
-                amount: formatMoney(shareMxn),
-                count: getLeadParty(lead).adults,
-              })}
+              {t('leads.matchEarning', { amount: formatMoney(shareMxn) })}
             </Text>
           )}
           <Text variant="caption" color="textSecondary">
-            {t('leads.matchTotal', { amount: formatPrice(totalMxn) })}
+            {`${t('leads.people', { count: getLeadParty(lead).adults })} · ${formatPrice(totalMxn)}`}
           </Text>
         </Column>
         <IconButton

@@ -29,16 +29,20 @@ export function NotificationRow({ notification }: { notification: Notification }
       <Row gap="md" align="flex-start">
         <IconBadge icon={icon} color={color} size={36} />
         <Column fill>
-          <Text weight={isUnread ? 'semibold' : 'medium'}>{title}</Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={3}>
+          <Row align="flex-start">
+            <Text weight={isUnread ? 'semibold' : 'medium'} style={styles.title}>
+              {title}
+            </Text>
+            <Row gap="xs">
+              <Text variant="caption" color="textSecondary">
+                {time}
+              </Text>
+              {isUnread && <View style={styles.unreadDot} />}
+            </Row>
+          </Row>
+          <Text variant="caption" color="textSecondary" numberOfLines={4}>
             {body}
           </Text>
-        </Column>
-        <Column gap="sm" align="flex-end">
-          <Text variant="caption" color="textSecondary">
-            {time}
-          </Text>
-          {isUnread && <View style={styles.unreadDot} />}
         </Column>
       </Row>
     </Card>
@@ -46,6 +50,7 @@ export function NotificationRow({ notification }: { notification: Notification }
 }
 
 const styles = StyleSheet.create({
+  title: { flex: 1 },
   unreadCard: { borderColor: colors.primaryBorder, backgroundColor: colors.primaryWash },
-  unreadDot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.primary },
+  unreadDot: { width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.primary },
 });

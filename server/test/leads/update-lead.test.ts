@@ -112,6 +112,12 @@ describe('notes', () => {
     expect((await addNote(text)).status).toBe(422);
   });
 
+  it('stores a repeated request once', async () => {
+    await addNote('Prefers mornings');
+    await addNote('Prefers mornings');
+    expect(await listActivityTypes()).toEqual(['note', 'assigned']);
+  });
+
   it('deletes a note', async () => {
     const { body } = await addNote('Prefers mornings');
     await partner.api.delete(`${leadPath}/notes/${body.activities[0].id}`).expect(200);
