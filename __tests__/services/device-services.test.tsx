@@ -1,0 +1,119 @@
+import NetInfo from '@react-native-community/netinfo';
+import { recordError } from '@react-native-firebase/crashlytics';
+import Mapbox from '@rnmapbox/maps';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import { crashlyticsReporter } from '@/services/device/crashlytics-reporter';
+import { createKeylessServices } from '@/services/device/keyless-services';
+import { createMapboxView } from '@/services/device/mapbox-view';
+import { TEST_TOKENS } from '../support/test-services';
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('@react-native-firebase/crashlytics', () => ({
+  getCrashlytics: () => 'crashlytics',
+  recordError: jest.fn(),
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('@rnmapbox/maps', () => ({
+  __esModule: true,
+  default: { setAccessToken: jest.fn(async () => null) },
+  MapView: 'MapView',
+  Camera: 'Camera',
+  ShapeSource: 'ShapeSource',
+  CircleLayer: 'CircleLayer',
+}));
+jest.mock('expo-secure-store', () => {
+  const values = new Map();
+  return {
+    getItemAsync: async (key) => values.get(key) ?? null,
+    setItemAsync: async (key, value) => values.set(key, value),
+    deleteItemAsync: async (key) => values.delete(key),
+  };
+});
+
+const createServices = () => createKeylessServices('https://api.sacbe.test');
+
+describe('token storage', () => {
+  it('returns the tokens that it stored', async () => {
+    const { tokenStorage } = createServices();
+    await tokenStorage.write(TEST_TOKENS);
+    expect(await tokenStorage.read()).toEqual(TEST_TOKENS);
+  });
+
+  it('returns null after it was cleared', async () => {
+    const { tokenStorage } = createServices();
+    await tokenStorage.write(TEST_TOKENS);
+    await tokenStorage.clear();
+    expect(await tokenStorage.read()).toBeNull();
+  });
+});
+
+describe('connectivity', () => {
+  it('probes our own server', () => {
+    createServices();
+    expect(NetInfo.configure).toHaveBeenCalledWith(
+      expect.objectContaining({ reachabilityUrl: 'https://api.sacbe.test/health' }),
+    );
+  });
+
+  it.each([
+    [{ isConnected: true, isInternetReachable: null }, true],
+    [{ isConnected: true, isInternetReachable: false }, false],
+    [{ isConnected: false, isInternetReachable: null }, false],
+  ])('reports %j as online: %s', (state, expected) => {
+    const listener = jest.fn();
+    createServices().subscribeToConnectivity(listener);
+    NetInfo.addEventListener.mock.calls[0][0](state);
+    expect(listener).toHaveBeenCalledWith(expected);
+  });
+});
+
+describe('sharing and uploads', () => {
+  it('passes the message to the system share sheet', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await createServices().shareText('Hello');
+    expect(share).toHaveBeenCalledWith({ message: 'Hello' });
+  });
+
+  it("describes a file as React Native's FormData expects", async () => {
+    const part = await createServices().createUploadPart('file:///selfie.jpg', 'selfie.jpg');
+    expect(part).toEqual({ uri: 'file:///selfie.jpg', name: 'selfie.jpg', type: 'image/jpeg' });
+  });
+});
+
+describe('the crash reporter', () => {
+  it('records the error in Crashlytics', () => {
+    const error = new Error('Failure');
+    crashlyticsReporter.recordError(error);
+    expect(recordError).toHaveBeenCalledWith('crashlytics', error);
+  });
+});
+
+describe('the map', () => {
+  function renderMap(accessToken) {
+    const MapView = createMapboxView(accessToken);
+    const onError = jest.fn();
+    render(<MapView lat={21.14} lng={-86.78} onError={onError} />);
+    return onError;
+  }
+
+  it('centres on the longitude and latitude, in that order', () => {
+    renderMap('token');
+    expect(screen.UNSAFE_getByType('Camera').props.defaultSettings.centerCoordinate).toEqual([
+      -86.78, 21.14,
+    ]);
+  });
+
+  it('reports tiles that fail to load', () => {
+    const onError = renderMap('token');
+    fireEvent(screen.UNSAFE_getByType('MapView'), 'mapLoadingError');
+    expect(onError).toHaveBeenCalled();
+  });
+
+  it('reports a missing token without starting Mapbox', () => {
+    const onError = renderMap(undefined);
+    expect([onError.mock.calls.length, Mapbox.setAccessToken.mock.calls.length]).toEqual([1, 0]);
+  });
+});
