@@ -69,7 +69,7 @@ export function ProductBrowser({ search, onSelect, highlights, skeleton }: Produ
   const header = (
     <Column gap="md" style={styles.header}>
       <OfflineBanner query={catalogQuery} message={t('catalog.pricesMayHaveChanged')} />
-      {isSearching && state.q === '' && <RecentSearches onSelect={(q) => update({ q })} />}
+      {isSearching && !isFiltered && <RecentSearches onSelect={(q) => update({ q })} />}
       <ActiveFilters filters={state.filters} onChange={(filters) => update({ filters })} />
       {!isFiltered && highlights}
       {products.length > 0 && <ResultsHeader search={search} />}

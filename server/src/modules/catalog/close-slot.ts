@@ -1,10 +1,14 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type Placeholder } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { closedSlots } from '../../db/schema/catalog.ts';
 import { publishEvents } from '../../realtime/publish-events.ts';
 import { lockSlot, type ProductDeparture } from './lock-slot.ts';
 
-export function matchClosedSlot({ productId, date, slot }: ProductDeparture) {
+export function matchClosedSlot({
+  productId,
+  date,
+  slot,
+}: Record<keyof ProductDeparture, string | Placeholder>) {
   return and(
     eq(closedSlots.productId, productId),
     eq(closedSlots.date, date),

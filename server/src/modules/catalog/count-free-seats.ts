@@ -1,6 +1,6 @@
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
-import { getOnlyRow } from '../../db/query-helpers.ts';
+import { getOnlyRow, memoizeByKey } from '../../db/query-helpers.ts';
 import { closedSlots, type Product } from '../../db/schema/catalog.ts';
 import { sales } from '../../db/schema/sales.ts';
 import { type Departure, hasSeatsFor } from '../../domain/availability.ts';
@@ -40,6 +40,20 @@ async function countHeldSeats(tx: Database, { product, date, slot, excludedSaleI
   return getOnlyRow(rows).seatCount;
 }
 
+const getClosureQuery = memoizeByKey((tx: Database) =>
+  tx
+    .select({ slot: closedSlots.slot })
+    .from(closedSlots)
+    .where(
+      matchClosedSlot({
+        productId: sql.placeholder('productId'),
+        date: sql.placeholder('date'),
+        slot: sql.placeholder('slot'),
+      }),
+    )
+    .prepare('find_closed_slot'),
+);
+
 /** Locks the slot, so that the result stays true until `tx` ends. */
 export async function countFreeSeats(tx: Database, request: SeatRequest) {
   const { product, date, slot } = request;
@@ -47,10 +61,7 @@ export async function countFreeSeats(tx: Database, request: SeatRequest) {
   const isUnlimited = product.slotCapacity === null;
   await (isUnlimited ? lockSlotShared : lockSlot)(tx, departure);
 
-  const closures = await tx
-    .select({ slot: closedSlots.slot })
-    .from(closedSlots)
-    .where(matchClosedSlot(departure));
+  const closures = await getClosureQuery(tx).execute(departure);
   const heldSeatCount = isUnlimited ? 0 : await countHeldSeats(tx, request);
   return {
     isClosed: closures.length > 0,
