@@ -21,7 +21,7 @@ import { sales } from './sales.ts';
 /** A sum of shares can exceed the range of `integer`. */
 const sumColumn = () => bigint({ mode: 'number' });
 
-/** One row per week that was run. The weeks are consecutive. */
+/** One row per run. Every week up to the latest row counts as run. */
 export const payoutRuns = pgTable('payout_runs', {
   periodStart: dateColumn().primaryKey(),
   /** Like `totalMxn`, as of the run: a later refund does not change it. */
