@@ -26,6 +26,8 @@ async function renderCatalog(products = PRODUCTS, { me = {}, ...options } = {}) 
   mockCatalog(products, options);
   await renderScreen(CatalogScreen, { me, routeNames: ['Product', 'NewSale'] });
   await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
+  // FlashList finishes its first layout in the next frame.
+  await act(() => new Promise(requestAnimationFrame));
 }
 
 /** FlashList recycles cells, so their position on screen decides the order, not the tree. */

@@ -71,7 +71,7 @@ export function ProductBrowser({ search, onSelect, highlights, skeleton }: Produ
       <OfflineBanner query={catalogQuery} message={t('catalog.pricesMayHaveChanged')} />
       {isSearching && !isFiltered && <RecentSearches onSelect={(q) => update({ q })} />}
       <ActiveFilters filters={state.filters} onChange={(filters) => update({ filters })} />
-      {!isFiltered && highlights}
+      {!isFiltered && products.length > 0 && highlights}
       {products.length > 0 && <ResultsHeader search={search} />}
     </Column>
   );

@@ -1,22 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconBadge } from '@/components/ui/icon-badge';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { type BadgeColor, spacing } from '@/constants/theme';
+import { useIsCompactWidth } from '@/hooks/use-is-compact-width';
 import type { Product } from '@/store/api/catalog';
 import { INCLUSION_ICONS } from '../catalog-icons';
 import { ProductSection } from './product-section';
 
 const BADGE_COLORS: BadgeColor[] = ['blue', 'pink', 'green', 'orange'];
-const MIN_WIDTH_FOR_FOUR_COLUMNS = 360;
 
 export function Inclusions({ inclusions }: Pick<Product, 'inclusions'>) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const itemWidth = useIsCompactWidth() ? '33.3%' : '25%';
   if (inclusions.length === 0) return null;
 
-  const itemWidth = width / fontScale >= MIN_WIDTH_FOR_FOUR_COLUMNS ? '25%' : '33.3%';
   return (
     <ProductSection title={t('catalog.product.included')}>
       <Row wrap gap="none" align="flex-start" style={styles.grid}>

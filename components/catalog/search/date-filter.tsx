@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { getBookingWindow } from '@domain/availability';
 import { addDays } from '@domain/calendar';
 import { Chip } from '@/components/ui/chip';
-import { Row } from '@/components/ui/stack';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useNow } from '@/hooks/use-now';
 import { useServices } from '@/services/services';
+import { ChipGroup } from './chip-group';
 
 interface DateFilterProps {
   date: string | undefined;
@@ -23,7 +22,7 @@ export function DateFilter({ date, onChange }: DateFilterProps) {
   const dates = new Set([today, addDays(today, 1), date ?? today]);
 
   return (
-    <Row wrap style={styles.chips}>
+    <ChipGroup>
       {[...dates].map((option) => (
         <Chip
           key={option}
@@ -48,8 +47,6 @@ export function DateFilter({ date, onChange }: DateFilterProps) {
           onClose={() => setPickerOpen(false)}
         />
       )}
-    </Row>
+    </ChipGroup>
   );
 }
-
-const styles = StyleSheet.create({ chips: { rowGap: 0 } });

@@ -10,6 +10,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { TAG_ICONS } from '../catalog-icons';
+import { ChipGroup } from './chip-group';
 import { DateFilter } from './date-filter';
 import { PriceFilter } from './price-filter';
 import {
@@ -26,12 +27,25 @@ interface FilterFormProps {
   onApply: (filters: ProductFilters) => void;
 }
 
-function FilterSection({ title, children }: { title: string; children: ReactNode }) {
+interface FilterSectionProps {
+  title: string;
+  detail?: string;
+  children: ReactNode;
+}
+
+function FilterSection({ title, detail, children }: FilterSectionProps) {
   return (
     <Column gap="xs">
-      <Text role="heading" variant="label">
-        {title}
-      </Text>
+      <Row>
+        <Text role="heading" variant="label" style={styles.title}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color="textSecondary" aria-live="polite">
+            {detail}
+          </Text>
+        ) : null}
+      </Row>
       {children}
     </Column>
   );
@@ -46,7 +60,11 @@ function FilterForm({ state, onApply }: FilterFormProps) {
 
   return (
     <>
-      <FilterSection title={t('catalog.filters.price')}>
+      {/* The keyboard covers the apply button, so the count also shows beside the price fields. */}
+      <FilterSection
+        title={t('catalog.filters.price')}
+        detail={t('catalog.resultCount', { count: products.length })}
+      >
         <PriceFilter range={filters} onChange={updateFilters} />
       </FilterSection>
       <FilterSection title={t('catalog.filters.date')}>
@@ -58,7 +76,7 @@ function FilterForm({ state, onApply }: FilterFormProps) {
         )}
       </FilterSection>
       <FilterSection title={t('catalog.filters.duration')}>
-        <Row wrap style={styles.chips}>
+        <ChipGroup>
           {DURATION_RANGES.map((duration) => (
             <Chip
               key={duration}
@@ -68,10 +86,10 @@ function FilterForm({ state, onApply }: FilterFormProps) {
               onPress={() => updateFilters({ durations: toggleValue(filters.durations, duration) })}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </FilterSection>
       <FilterSection title={t('catalog.filters.tags')}>
-        <Row wrap style={styles.chips}>
+        <ChipGroup>
           {TRAVELLER_TAGS.map((tag) => (
             <Chip
               key={tag}
@@ -82,7 +100,7 @@ function FilterForm({ state, onApply }: FilterFormProps) {
               onPress={() => updateFilters({ tags: toggleValue(filters.tags, tag) })}
             />
           ))}
-        </Row>
+        </ChipGroup>
       </FilterSection>
       <Row gap="xl" style={styles.actions}>
         <Button
@@ -119,7 +137,7 @@ export function FilterSheet({
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  title: { flex: 1 },
   actions: { paddingLeft: spacing.xs },
   applyButton: { flex: 1 },
 });

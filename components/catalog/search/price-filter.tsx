@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '@/components/ui/chip';
+import { Chip } from '@/components/ui/chip';
 import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
+import { ChipGroup } from './chip-group';
 import { type PriceRange, usePriceRangeLabel } from './use-price-range-label';
 
 const ANY_PRICE: PriceRange = { minPriceMxn: undefined, maxPriceMxn: undefined };
@@ -51,7 +52,7 @@ export function PriceFilter({ range, onChange }: PriceFilterProps) {
 
   return (
     <>
-      <ChipRow>
+      <ChipGroup>
         {PRESET_RANGES.map((preset) => {
           const isSelected =
             preset.minPriceMxn === range.minPriceMxn && preset.maxPriceMxn === range.maxPriceMxn;
@@ -64,7 +65,7 @@ export function PriceFilter({ range, onChange }: PriceFilterProps) {
             />
           );
         })}
-      </ChipRow>
+      </ChipGroup>
       <Row gap="md" align="flex-start">
         {renderField('minPriceMxn', t('catalog.filters.minPrice'))}
         {renderField('maxPriceMxn', t('catalog.filters.maxPrice'), error)}

@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 import { Column, Row } from '@/components/ui/stack';
 import { spacing } from '@/constants/theme';
+import { useIsCompactWidth } from '@/hooks/use-is-compact-width';
 import { FilterSheet } from './filter-sheet';
 import { GroupChips } from './group-chips';
 import { saveRecentSearch } from './recent-searches';
@@ -20,6 +21,7 @@ export function SearchControls({
   onFocus: () => void;
 }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWidth();
   const [isFilterSheetOpen, setFilterSheetOpen] = useState(false);
   const { state, update, products, otherZoneCount } = search;
   const filterCount = countFilters(state.filters);
@@ -32,7 +34,9 @@ export function SearchControls({
       <Row>
         <Column fill>
           <SearchField
-            placeholder={t('catalog.searchPlaceholder')}
+            placeholder={t(
+              isCompact ? 'catalog.shortSearchPlaceholder' : 'catalog.searchPlaceholder',
+            )}
             value={state.q}
             onChangeText={(q) => update({ q })}
             onFocus={onFocus}

@@ -5,12 +5,12 @@ import type { ProductFilters } from './search-state';
 
 export type PriceRange = Pick<ProductFilters, 'minPriceMxn' | 'maxPriceMxn'>;
 
-/** Returns the function that writes `Up to $1,000`, `$1,000–$2,500` or `From $2,500`. */
+/** Returns the function that writes `Up to $1,000`, `$1,000–$2,500` or `$2,500+`. */
 export function usePriceRangeLabel() {
   const { t } = useTranslation();
   const { formatPrice } = useCommissionVisibility();
   return ({ minPriceMxn = 0, maxPriceMxn }: PriceRange) => {
-    if (maxPriceMxn === undefined) return `${t('catalog.from')} ${formatPrice(minPriceMxn)}`;
+    if (maxPriceMxn === undefined) return `${formatPrice(minPriceMxn)}+`;
     if (minPriceMxn === 0) return t('catalog.filters.upTo', { price: formatPrice(maxPriceMxn) });
     return `${formatPrice(minPriceMxn)}–${formatMoney(maxPriceMxn)}`;
   };

@@ -53,7 +53,7 @@ export function ZoneSelector({ zone, onChange }: ZoneSelectorProps) {
         style={styles.button}
       >
         <Icon name="location" size={16} color="primary" />
-        <Text weight="medium" numberOfLines={1} style={styles.label}>
+        <Text weight="medium" numberOfLines={2} style={styles.label}>
           {label}
         </Text>
         <Icon name="chevron-down" size={14} />
