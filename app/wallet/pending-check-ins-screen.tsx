@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
@@ -28,6 +28,7 @@ export function PendingCheckInsScreen({ navigation }: ScreenProps<'PendingCheckI
       line.isOverdue ? t('wallet.pending.overdueHeading') : formatDay(line.date),
     [formatDay, t],
   );
+  const urgentHeadings = useMemo(() => [t('wallet.pending.overdueHeading')], [t]);
 
   return (
     <Screen>
@@ -38,6 +39,7 @@ export function PendingCheckInsScreen({ navigation }: ScreenProps<'PendingCheckI
         explanation={t('wallet.pending.message')}
         renderLine={renderLine}
         getHeading={getHeading}
+        urgentHeadings={urgentHeadings}
         emptyState={
           <EmptyState
             icon="hourglass-outline"

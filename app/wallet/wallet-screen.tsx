@@ -10,15 +10,18 @@ import { TabHeader } from '@/components/ui/screen-header';
 import { StatementSheet } from '@/components/wallet/statement-sheet';
 import { WalletBanners } from '@/components/wallet/wallet-banners';
 import { WalletList } from '@/components/wallet/wallet-list';
-import { isWalletEmpty } from '@/components/wallet/wallet-rules';
+import { isWalletEmpty, listFeaturedPayouts } from '@/components/wallet/wallet-rules';
 import { WalletSkeleton } from '@/components/wallet/wallet-skeletons';
-import { useWallet } from '@/store/api/wallet';
+import { usePayouts, useWallet } from '@/store/api/wallet';
 
 function WalletContent({ query }: { query: ReturnType<typeof useWallet> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: wallet } = query;
-  if (!wallet) {
+  const featuredPayouts = wallet ? listFeaturedPayouts(wallet) : [];
+  const history = usePayouts(featuredPayouts.map((payout) => payout.payoutId));
+  // The summary mounts again when the first rows arrive, which would drop a press in progress.
+  if (!wallet || history.isLoading) {
     return (
       <ScreenScrollView>
         <QueryPlaceholder query={query} skeleton={<WalletSkeleton />} />
@@ -26,7 +29,7 @@ function WalletContent({ query }: { query: ReturnType<typeof useWallet> }) {
     );
   }
   if (!isWalletEmpty(wallet)) {
-    return <WalletList wallet={wallet} isRefetchError={query.isRefetchError} />;
+    return <WalletList wallet={wallet} history={history} isRefetchError={query.isRefetchError} />;
   }
   return (
     <ScreenScrollView onRefresh={query.refetch}>

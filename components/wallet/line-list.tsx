@@ -15,6 +15,7 @@ interface LineListProps<Line> {
   explanation: string;
   renderLine: (line: Line) => ReactElement;
   getHeading?: (line: Line) => string;
+  urgentHeadings?: string[];
   emptyState: ReactNode;
 }
 

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
 import { PagedList } from '@/components/ui/paged-list';
-import { type Payout, usePayouts, type Wallet } from '@/store/api/wallet';
+import type { Payout, usePayouts, Wallet } from '@/store/api/wallet';
 import { invalidateQueryRoots } from '@/store/query-client';
 import { PayoutRow } from './payout-row';
-import { listFeaturedPayouts } from './wallet-rules';
 import { RowsSkeleton } from './wallet-skeletons';
 import { WalletSummary } from './wallet-summary';
 
 interface WalletListProps {
   wallet: Wallet;
+  history: ReturnType<typeof usePayouts>;
   /** The wallet's last refetch failed. */
   isRefetchError: boolean;
 }
@@ -22,10 +22,8 @@ function refetchWallet() {
   return invalidateQueryRoots('wallet', 'payouts');
 }
 
-/** The summary, and under it the payouts that the summary does not already show. */
-export function WalletList({ wallet, isRefetchError }: WalletListProps) {
+export function WalletList({ wallet, history, isRefetchError }: WalletListProps) {
   const { t } = useTranslation();
-  const history = usePayouts(listFeaturedPayouts(wallet).map((payout) => payout.payoutId));
   return (
     <PagedList
       query={{
