@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { payouts } from '../../src/db/schema/payouts.ts';
 import { sumAmounts } from '../../src/domain/payout.ts';
 import { getOwedAmount } from '../../src/modules/payouts/get-owed-amount.ts';
+import { refundTestSale } from '../support/check-in-factories.ts';
 import { createTestOperator } from '../support/factories.ts';
 import {
   createPartnerWithClabe,
@@ -91,6 +92,8 @@ it('applies the first of two contradicting results', async () => {
 it('subtracts both of two concurrent refunds from one payout', async () => {
   const { partner, firstSale, secondSale } = await createPartnerWithTwoSales();
   await earnTestCommission(server, partner, 10_000);
+  // The first refund in a database registers its job names, which would serialize the two below.
+  await refundTestSale(server, await earnTestCommission(server, partner));
   await runTestPayouts(server, '2027-01-18');
 
   await postConcurrently([buildRefund(firstSale), buildRefund(secondSale)]);

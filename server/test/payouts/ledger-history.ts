@@ -13,15 +13,12 @@ import {
 } from '../support/check-in-factories.ts';
 import {
   createTestOperator,
+  createTestPartner,
   createTestProduct,
   signInTestPartner,
   type TestOperator,
 } from '../support/factories.ts';
-import {
-  createPaidTestSale,
-  createPartnerWithClabe,
-  saveTestPayoutProfile,
-} from '../support/payout-factories.ts';
+import { createPaidTestSale, saveTestPayoutProfile } from '../support/payout-factories.ts';
 import { createTestSale, payTestSale, type TestSale } from '../support/sale-factories.ts';
 import { createTestTeam } from '../support/team-factories.ts';
 import type { TestServer } from '../support/test-server.ts';
@@ -29,13 +26,14 @@ import type { TestServer } from '../support/test-server.ts';
 const STEP_WEIGHTS = {
   sell: 1,
   pay: 1,
-  sellAndPay: 6,
-  checkIn: 6,
+  sellAndPay: 7,
+  checkIn: 7,
   markNoShow: 1,
-  refund: 3,
+  refund: 1,
+  refundCheckedIn: 2,
   advanceClock: 5,
-  run: 3,
-  exportBatch: 3,
+  run: 4,
+  exportBatch: 4,
   failTransfer: 1,
   payTransfer: 3,
   saveClabe: 1,
@@ -54,7 +52,11 @@ const stepArbitrary = fc.record({
   dayCount: fc.integer({ min: 1, max: 12 }),
 });
 
-export const stepsArbitrary = fc.array(stepArbitrary, { minLength: 1, maxLength: 80, size: 'max' });
+export const stepsArbitrary = fc.array(stepArbitrary, {
+  minLength: 60,
+  maxLength: 120,
+  size: 'max',
+});
 
 export type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
@@ -81,7 +83,9 @@ export class LedgerHistory {
   static async create(server: TestServer): Promise<LedgerHistory> {
     const { owner, member } = await createTestTeam(server);
     await saveTestPayoutProfile(server, owner);
-    const soloPartner = await createPartnerWithClabe(server);
+    // Transfers are ordered by name, so distinct names keep a seeded history reproducible.
+    const soloPartner = await createTestPartner(server, { name: 'Paola Chan' });
+    await saveTestPayoutProfile(server, soloPartner);
     return new LedgerHistory(server, await createTestOperator(server), [
       soloPartner,
       owner,
@@ -104,6 +108,8 @@ export class LedgerHistory {
         return this.changeSale(step, ['paid'], markTestSaleNoShow);
       case 'refund':
         return this.changeSale(step, ['paid', 'checked_in', 'no_show'], refundTestSale);
+      case 'refundCheckedIn':
+        return this.changeSale(step, ['checked_in'], refundTestSale);
       case 'advanceClock':
         for (const sale of this.sales)
           if (sale.state === 'awaiting_payment') sale.state = 'expired';
