@@ -9,6 +9,8 @@ import { renderApp } from '../support/render-app';
 import { TEST_TOKENS } from '../support/test-services';
 import { createLead, LEAD_ID, mockLead, mockLeadList } from './lead-fixtures';
 
+jest.useFakeTimers({ now: new Date('2027-01-11T14:41:00Z') });
+
 const LEAD_LINK = `sacbe://leads/${LEAD_ID}`;
 
 const findLeadHeading = () => screen.findByRole('heading', { name: 'Olivia Walsh' });

@@ -11,6 +11,8 @@ import { getRequestBodies, mockApi } from '../support/mock-api';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { createActivity, createLead, LEAD_ID, LEAD_URL, mockLead } from './lead-fixtures';
 
+jest.useFakeTimers({ now: new Date('2027-01-11T14:41:00Z') });
+
 async function renderLead(me?: Partial<User>) {
   mockCatalog([createProduct()]);
   const routeNames = ['ProductPicker', 'NewSale', 'Identity'];

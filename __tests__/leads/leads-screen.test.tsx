@@ -7,6 +7,8 @@ import { getRequestBodies, mockApi } from '../support/mock-api';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { createLead, LEAD_ID, LEAD_URL, mockLead, mockLeadList } from './lead-fixtures';
 
+jest.useFakeTimers({ now: new Date('2027-01-11T14:41:00Z') });
+
 const renderLeads = () => renderScreen(LeadsScreen, { routeNames: ['Lead'] });
 
 function getLastListQuery() {

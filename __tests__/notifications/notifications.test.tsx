@@ -10,6 +10,8 @@ import { createPage, getRequestBodies, mockApi } from '../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { createNotification } from './notification-fixtures';
 
+jest.useFakeTimers({ now: new Date('2027-01-11T14:41:00Z') });
+
 function mockInbox(notifications: Notification[]) {
   const unreadCount = notifications.filter((notification) => !notification.readAt).length;
   mockApi.onGet('/notifications').reply(200, createPage(notifications));
@@ -71,6 +73,12 @@ describe('the inbox', () => {
 describe('the settings', () => {
   const SETTING_URL = '/notification-settings/sale_expired';
 
+  // toBeChecked does not know Android's switch, whose prop is `on`.
+  function isSwitchOn(): boolean {
+    const { props } = screen.getByLabelText('Link expired');
+    return props.on ?? props.value;
+  }
+
   async function enableExpiredLinks() {
     mockApi.onGet('/notification-settings').reply(200, DEFAULT_PUSH_SETTINGS);
     await renderScreen(NotificationSettingsScreen);
@@ -81,7 +89,7 @@ describe('the settings', () => {
   it('saves a kind', async () => {
     mockApi.onPut(SETTING_URL).reply(204);
     await enableExpiredLinks();
-    await waitFor(() => expect(screen.getByLabelText('Link expired')).toBeChecked());
+    await waitFor(() => expect(isSwitchOn()).toBe(true));
     expect(getRequestBodies('put', SETTING_URL)).toEqual([{ isPushEnabled: true }]);
   });
 
@@ -89,6 +97,6 @@ describe('the settings', () => {
     mockApi.onPut(SETTING_URL).networkError();
     await enableExpiredLinks();
     await screen.findByText('Can’t connect, try again');
-    await waitFor(() => expect(screen.getByLabelText('Link expired')).not.toBeChecked());
+    await waitFor(() => expect(isSwitchOn()).toBe(false));
   });
 });

@@ -32,7 +32,7 @@ export function LeadCard({ lead }: { lead: Lead }) {
           tone={hasFollowUpByToday(lead, now) ? 'warning' : LEAD_STATE_TONES[lead.state]}
         />
         <Column fill>
-          <Row wrap gap="none" justify="space-between" style={styles.nameRow}>
+          <Row wrap gap="xs" justify="space-between">
             <Text variant="label" numberOfLines={2} style={styles.name}>
               {lead.name}
             </Text>
@@ -73,7 +73,6 @@ export function LeadCard({ lead }: { lead: Lead }) {
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  nameRow: { columnGap: spacing.sm },
   name: { flexShrink: 1 },
   interest: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
 });

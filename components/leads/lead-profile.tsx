@@ -38,7 +38,7 @@ export function LeadProfile({ lead, maxEarningMxn }: { lead: Lead; maxEarningMxn
       <Row gap="md">
         <Avatar name={lead.name} size={56} tone={tone} />
         <Column fill>
-          <Row wrap gap="none" justify="space-between" style={styles.nameRow}>
+          <Row wrap gap="xs" justify="space-between">
             <Text role="heading" variant="title" style={styles.name}>
               {lead.name}
             </Text>
@@ -77,7 +77,6 @@ export function LeadProfile({ lead, maxEarningMxn }: { lead: Lead; maxEarningMxn
 }
 
 const styles = StyleSheet.create({
-  nameRow: { columnGap: spacing.sm },
   name: { flexShrink: 1 },
   fact: {
     flexGrow: 1,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   LOST_REASON_CODES,
   type LostReasonCode,
@@ -11,7 +11,6 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
 import { spacing } from '@/constants/theme';
 import { useUpdateLead } from '@/store/api/leads';
@@ -38,13 +37,7 @@ function LostForm({ leadId, onClose }: LostSheetProps) {
 
   return (
     <>
-      <Row
-        wrap
-        gap="none"
-        role="radiogroup"
-        aria-label={t('leads.lost.title')}
-        style={styles.reasons}
-      >
+      <View role="radiogroup" aria-label={t('leads.lost.title')} style={styles.reasons}>
         {LOST_REASON_CODES.map((code) => (
           <Chip
             key={code}
@@ -53,7 +46,7 @@ function LostForm({ leadId, onClose }: LostSheetProps) {
             onPress={() => setReasonCode(code)}
           />
         ))}
-      </Row>
+      </View>
       <TextField
         label={t('leads.lost.other')}
         value={reasonCode ? '' : reasonText}
@@ -85,4 +78,6 @@ export function LostSheet(props: LostSheetProps) {
   );
 }
 
-const styles = StyleSheet.create({ reasons: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

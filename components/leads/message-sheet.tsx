@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { Product } from '@/store/api/catalog';
@@ -45,13 +44,7 @@ export function MessageSheet({ lead, products, fixedProduct, onClose }: MessageS
       onClose={onClose}
     >
       {!fixedProduct && (
-        <Row
-          wrap
-          gap="none"
-          role="radiogroup"
-          aria-label={t('leads.message.choose')}
-          style={styles.templates}
-        >
+        <View role="radiogroup" aria-label={t('leads.message.choose')} style={styles.templates}>
           {TEXT_TEMPLATES.map((name) => (
             <Chip
               key={name}
@@ -72,7 +65,7 @@ export function MessageSheet({ lead, products, fixedProduct, onClose }: MessageS
               onPress={() => setProduct(option)}
             />
           ))}
-        </Row>
+        </View>
       )}
       <View style={styles.preview}>
         <Text style={styles.bubble}>{text}</Text>
@@ -103,7 +96,7 @@ export function MessageSheet({ lead, products, fixedProduct, onClose }: MessageS
 }
 
 const styles = StyleSheet.create({
-  templates: { columnGap: spacing.sm },
+  templates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   preview: { gap: spacing.xs, paddingLeft: spacing.xxl },
   bubble: {
     padding: spacing.md,
