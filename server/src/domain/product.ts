@@ -40,3 +40,7 @@ export function formatDuration(durationMinutes: number): string {
   const minutes = durationMinutes % 60;
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
 }
+
+export function buildMapUrl({ lat, lng }: { lat: number; lng: number }): string {
+  return `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`;
+}

@@ -5,6 +5,7 @@ import { favourites } from '../../db/schema/catalog.ts';
 import { gettingStartedActions } from '../../db/schema/getting-started.ts';
 import { leadActivities } from '../../db/schema/leads.ts';
 import { notifications, notificationSettings } from '../../db/schema/notifications.ts';
+import { partnerPages } from '../../db/schema/partner-pages.ts';
 import { clabeChanges, payoutProfiles } from '../../db/schema/payout-profiles.ts';
 import { commissionShares } from '../../db/schema/payouts.ts';
 import { deleteIdentityData } from '../identity/delete-identity-data.ts';
@@ -15,6 +16,7 @@ const PERSONAL_TABLES = [
   gettingStartedActions,
   notifications,
   notificationSettings,
+  partnerPages,
 ];
 
 /**

@@ -7,9 +7,10 @@ import { productPhotos, products } from '../../db/schema/catalog.ts';
 import { sales } from '../../db/schema/sales.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Locale } from '../../domain/locale.ts';
-import { ApiError, createConflictError, createValidationError } from '../../errors.ts';
+import { createConflictError, createValidationError } from '../../errors.ts';
 import { hashToken } from '../../tokens.ts';
 import { toPhotoUrls } from '../catalog/product-photos.ts';
+import { assertCanSell } from './assert-can-sell.ts';
 import { getSale } from './get-sale.ts';
 import { insertSale } from './insert-sale.ts';
 import { type SaleDetail, toSaleDetail } from './sale-views.ts';
@@ -34,15 +35,6 @@ const getProductQuery = memoizeByKey((db: Database) =>
     .where(eq(products.id, sql.placeholder('productId')))
     .prepare('find_product_for_sale'),
 );
-
-function assertCanSell(seller: User): void {
-  if (seller.suspendedAt) {
-    throw new ApiError(403, 'account_suspended', 'A suspended partner cannot sell');
-  }
-  if (seller.kycState !== 'approved') {
-    throw new ApiError(403, 'kyc_required', 'Selling requires kycState approved');
-  }
-}
 
 async function readSellableProduct(db: Database, input: NewSale) {
   const [row] = await getProductQuery(db).execute({ productId: input.productId });

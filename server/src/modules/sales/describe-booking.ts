@@ -5,6 +5,7 @@ import { formatDate } from '../../domain/date-format.ts';
 import type { Locale } from '../../domain/locale.ts';
 import { formatCustomerMoney } from '../../domain/money.ts';
 import { buildWhatsAppUrl } from '../../domain/phone.ts';
+import { buildMapUrl } from '../../domain/product.ts';
 import { capitalizeText, formatBookingCode, getFirstName } from '../../domain/text.ts';
 import { bookingText } from '../../i18n/booking.ts';
 import type { Booking } from './read-booking.ts';
@@ -45,7 +46,7 @@ export function describeBooking(config: Config, booking: Booking, locale: Locale
       : {
           label: text.meetAt,
           name: product.meetingPoint[locale],
-          mapUrl: `https://www.google.com/maps/search/?api=1&query=${product.lat},${product.lng}`,
+          mapUrl: buildMapUrl(product),
         },
     flightNumber: sale.flightNumber,
     instructions: product.instructions?.[locale] ?? text.defaultInstructions,
