@@ -1,3 +1,12 @@
-export type PersonalPageParams = { PersonalPage: undefined };
+import { DisplayNameScreen } from './display-name-screen';
+import { PersonalPageScreen } from './personal-page-screen';
 
-export const personalPageScreens = {};
+export type PersonalPageParams = {
+  PersonalPage: undefined;
+  DisplayName: { displayName: string };
+};
+
+export const personalPageScreens = {
+  PersonalPage: PersonalPageScreen,
+  DisplayName: DisplayNameScreen,
+};
