@@ -91,7 +91,7 @@ describe('tax data', () => {
 
   it('names every missing field once a CFDI is requested', async () => {
     await renderTaxData();
-    fireEvent(screen.getByRole('switch'), 'valueChange', true);
+    fireEvent(screen.getByLabelText('I want a CFDI for my payouts'), 'valueChange', true);
     expect(
       await screen.findByText(/Add your RFC, legal name, tax regime and postal code/),
     ).toBeOnTheScreen();
