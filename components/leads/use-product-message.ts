@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { Locale } from '@domain/locale';
 import { formatCustomerMoney } from '@domain/money';
 import { getFirstName } from '@domain/text';
+import { useProductLink } from '@/hooks/use-product-link';
 import type { Product } from '@/store/api/catalog';
 import { type Lead, useProductName } from '@/store/api/leads';
 
@@ -9,6 +10,7 @@ import { type Lead, useProductName } from '@/store/api/leads';
 export function useProductMessage(lead: Lead, product: Product | undefined, locale: Locale) {
   const { t } = useTranslation();
   const { data: productName, isLoading } = useProductName(product?.id);
+  const buildProductLink = useProductLink();
   const text =
     product &&
     t('leads.templates.product', {
@@ -16,7 +18,7 @@ export function useProductMessage(lead: Lead, product: Product | undefined, loca
       name: getFirstName(lead.name),
       productName: productName?.[locale] ?? product.name,
       price: formatCustomerMoney(product.priceAdultMxn),
-      url: `${product.pageUrl}?lang=${locale}`,
+      url: buildProductLink(product, locale),
     });
   return { text, isLoading };
 }

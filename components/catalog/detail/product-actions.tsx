@@ -7,6 +7,7 @@ import { formatCustomerMoney } from '@domain/money';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { colors, shadows } from '@/constants/theme';
+import { useProductLink } from '@/hooks/use-product-link';
 import { useServices } from '@/services/services';
 import { type Product, useFavouriteProductIds, useSetFavourite } from '@/store/api/catalog';
 import { reportError } from '@/store/report-error';
@@ -16,10 +17,11 @@ import { CommissionToggle } from '../commission-toggle';
 function ShareButton({ product }: { product: Product }) {
   const { t } = useTranslation();
   const { shareText } = useServices();
+  const buildProductLink = useProductLink();
   const message = t('catalog.product.shareMessage', {
     name: product.name,
     price: formatCustomerMoney(product.priceAdultMxn),
-    url: product.pageUrl,
+    url: buildProductLink(product),
   });
   return (
     <IconButton
