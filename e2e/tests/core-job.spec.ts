@@ -1,5 +1,8 @@
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
 import { sales } from '../../server/src/db/schema/sales.ts';
 import { createTestPartner, createTestProduct } from '../../server/test/support/factories.ts';
+import { createTestSale } from '../../server/test/support/sale-factories.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { fillSaleForm, payInBrowser, submitSaleForm, TEST_CUSTOMER } from '../support/sale-flow.ts';
 
@@ -106,4 +109,15 @@ test("the next partner finds nothing of the previous one's, on screen or on disk
     () => JSON.stringify(localStorage) + document.body.textContent,
   );
   expect(readableText).not.toMatch(/Emily|Valeria/);
+});
+
+test('the QR on the screen decodes to the payment link', async ({ app, server, page }) => {
+  const partner = await createTestPartner(server);
+  const sale = await createTestSale(server, partner);
+  await app.open(partner);
+  await app.navigate('Sale', { saleId: sale.id });
+  await app.getButton('Show QR to Emily').click();
+
+  const image = PNG.sync.read(await page.getByRole('img', { name: /QR code/ }).screenshot());
+  expect(jsQR(image.data, image.width, image.height).data).toBe(sale.paymentLinkUrl);
 });
