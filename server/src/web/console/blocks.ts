@@ -1,6 +1,6 @@
 import type { Block, EmptyState, Field, Option, TableBlock, Value, View } from './view.ts';
 
-export interface Column<Item> {
+interface Column<Item> {
   label: string;
   isNumeric?: boolean;
   /** Holds buttons, and is not printed. */
@@ -33,7 +33,7 @@ export function createSearchField(label: string, value: string | undefined): Fie
   return { name: 'q', control: 'search', label, value, attributes: { maxlength: '100' } };
 }
 
-interface Confirmation {
+export interface Confirmation {
   title: string;
   /** What the action will do. */
   warning: string;

@@ -49,8 +49,9 @@ function describeRefusal({ text }: RequestContext, view: View, { error }: Refuse
     if (name) fieldMessages.set(name, fieldMessage);
     else message = fieldMessage;
   }
+  const isOnlyFieldInvalid = fieldNames.length === 1 && fieldMessages.size === 1;
   const banner: Block = { type: 'banner', tone: 'danger', message };
-  return { banner, fieldMessages };
+  return { banner: isOnlyFieldInvalid ? undefined : banner, fieldMessages };
 }
 
 export function sendView(context: RequestContext, view: View, refusedForm?: RefusedForm): void {

@@ -1,10 +1,12 @@
 import { z } from 'zod';
+import type { Operator } from '../../../db/schema/operators.ts';
+import type { Dependencies } from '../../../dependencies.ts';
 import { formatMoney } from '../../../domain/money.ts';
 import { idParamsSchema } from '../../../http/field-schemas.ts';
 import { getOperatorProduct } from '../../../modules/catalog/get-product.ts';
 import { checkInSale } from '../../../modules/check-in/check-in-sale.ts';
 import { canReadManifest } from '../../../modules/check-in/get-manifest.ts';
-import { getOperatorSale } from '../../../modules/check-in/get-operator-sale.ts';
+import { getOperatorSale, type OperatorSale } from '../../../modules/check-in/get-operator-sale.ts';
 import { markNoShow } from '../../../modules/check-in/mark-no-show.ts';
 import { refundSale } from '../../../modules/check-in/refund-sale.ts';
 import { rescheduleSale } from '../../../modules/check-in/reschedule-sale.ts';
@@ -15,8 +17,8 @@ import {
   voucherResendSchema,
 } from '../../../modules/check-in/schemas.ts';
 import { type Booking, getBooking } from '../../../modules/check-in/select-bookings.ts';
-import { createConfirmView } from '../blocks.ts';
-import { definePage, type OperatorContext } from '../define-page.ts';
+import { type Confirmation, createConfirmView } from '../blocks.ts';
+import { definePage, type OperatorContext, type Redirect } from '../define-page.ts';
 import { parseForm, readFlag } from '../form-values.ts';
 import type { Block, View } from '../view.ts';
 import {
@@ -96,81 +98,84 @@ const noShowPage = definePage({
   },
 });
 
-const reschedulePage = definePage({
-  path: '/sales/:id/reschedule',
-  access: 'admin',
-  params: idParamsSchema,
-  render: async (context) => {
-    const { dependencies, locale, text, params } = context;
-    const booking = await getBooking(dependencies, params.id, locale);
-    const product = await getOperatorProduct(dependencies, booking.productId);
-    return createConfirmView({
-      ...text.sales.reschedule,
-      summary: createSummary(context, booking),
-      fields: createDepartureFields(context, product.slots, booking),
-      submitLabel: text.sales.reschedule.action,
-      backUrl: `/console/sales/${params.id}`,
-    });
-  },
-  submit: async ({ dependencies, operator, params, form }) => {
-    await rescheduleSale(dependencies, operator, params.id, parseForm(departureSchema, form));
-    return { redirectUrl: `/console/sales/${params.id}`, notice: 'rescheduled' };
+/** An admin's form that changes one sale and returns to it. */
+function defineSaleChangePage<Schema extends z.ZodType>(change: {
+  name: string;
+  schema: Schema;
+  apply(
+    dependencies: Dependencies,
+    operator: Operator,
+    saleId: string,
+    input: z.output<Schema>,
+  ): Promise<unknown>;
+  notice: Redirect['notice'];
+  describe(context: OperatorContext, sale: OperatorSale): Promise<Omit<Confirmation, 'backUrl'>>;
+}) {
+  return definePage({
+    path: `/sales/:id/${change.name}`,
+    access: 'admin',
+    params: idParamsSchema,
+    render: async (context) => {
+      const sale = await getOperatorSale(context.dependencies, context.params.id, context.locale);
+      return createConfirmView({
+        ...(await change.describe(context, sale)),
+        summary: createSummary(context, sale),
+        backUrl: `/console/sales/${sale.id}`,
+      });
+    },
+    submit: async ({ dependencies, operator, params, form }) => {
+      await change.apply(dependencies, operator, params.id, parseForm(change.schema, form));
+      return { redirectUrl: `/console/sales/${params.id}`, notice: change.notice };
+    },
+  });
+}
+
+const reschedulePage = defineSaleChangePage({
+  name: 'reschedule',
+  schema: departureSchema,
+  apply: rescheduleSale,
+  notice: 'rescheduled',
+  describe: async (context, sale) => {
+    const { reschedule } = context.text.sales;
+    const { slots } = await getOperatorProduct(context.dependencies, sale.productId);
+    return {
+      ...reschedule,
+      fields: createDepartureFields(context, slots, sale),
+      submitLabel: reschedule.action,
+    };
   },
 });
 
-const refundPage = definePage({
-  path: '/sales/:id/refund',
-  access: 'admin',
-  params: idParamsSchema,
-  render: async (context) => {
-    const { dependencies, locale, text, params } = context;
-    const sale = await getOperatorSale(dependencies, params.id, locale);
-    return createConfirmView({
-      ...text.sales.refund,
-      summary: createSummary(context, sale),
-      fields: [{ name: 'reason', control: 'textarea', label: text.common.reason }],
-      submitLabel: `${text.sales.refund.action} ${formatMoney(sale.totalMxn)} MXN`,
-      isDestructive: true,
-      backUrl: `/console/sales/${params.id}`,
-    });
-  },
-  submit: async ({ dependencies, operator, params, form }) => {
-    await refundSale(dependencies, operator, params.id, parseForm(refundSchema, form));
-    return { redirectUrl: `/console/sales/${params.id}`, notice: 'refunded' };
-  },
+const refundPage = defineSaleChangePage({
+  name: 'refund',
+  schema: refundSchema,
+  apply: refundSale,
+  notice: 'refunded',
+  describe: async ({ text }, sale) => ({
+    ...text.sales.refund,
+    fields: [{ name: 'reason', control: 'textarea', label: text.common.reason }],
+    submitLabel: `${text.sales.refund.action} ${formatMoney(sale.totalMxn)} MXN`,
+    isDestructive: true,
+  }),
 });
 
-const resendVoucherPage = definePage({
-  path: '/sales/:id/resend-voucher',
-  access: 'admin',
-  params: idParamsSchema,
-  render: async (context) => {
-    const { dependencies, locale, text, params } = context;
-    const sale = await getOperatorSale(dependencies, params.id, locale);
-    return createConfirmView({
-      ...text.sales.resend,
-      summary: createSummary(context, sale),
-      fields: [
-        {
-          name: 'customerEmail',
-          control: 'email',
-          label: text.common.email,
-          value: sale.customerEmail,
-        },
-      ],
-      submitLabel: text.sales.resend.action,
-      backUrl: `/console/sales/${params.id}`,
-    });
-  },
-  submit: async ({ dependencies, operator, params, form }) => {
-    await resendSaleVoucher(
-      dependencies,
-      operator,
-      params.id,
-      parseForm(voucherResendSchema, form),
-    );
-    return { redirectUrl: `/console/sales/${params.id}`, notice: 'voucherQueued' };
-  },
+const resendVoucherPage = defineSaleChangePage({
+  name: 'resend-voucher',
+  schema: voucherResendSchema,
+  apply: resendSaleVoucher,
+  notice: 'voucherQueued',
+  describe: async ({ text }, sale) => ({
+    ...text.sales.resend,
+    fields: [
+      {
+        name: 'customerEmail',
+        control: 'email',
+        label: text.common.email,
+        value: sale.customerEmail,
+      },
+    ],
+    submitLabel: text.sales.resend.action,
+  }),
 });
 
 export const saleActionPages = [

@@ -65,12 +65,13 @@
 }
 
 .stats {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(96px, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 8px;
 }
 .stats > div {
   display: flex;
+  flex: 1 1 80px;
   flex-direction: column;
   justify-content: space-between;
   padding: 12px;

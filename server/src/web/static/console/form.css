@@ -28,6 +28,9 @@ textarea {
 :is(input:not([type='checkbox'], [type='radio']), select, textarea):focus-visible {
   outline-offset: -1px;
 }
+[aria-invalid='true']:focus-visible {
+  outline-color: var(--danger);
+}
 .field.select select {
   padding-right: 40px;
   background-image: url('/static/console/chevron.svg');
@@ -95,11 +98,11 @@ input::file-selector-button {
 .filters {
   display: flex;
   flex-wrap: wrap;
-  align-items: end;
+  align-items: center;
   gap: 8px;
 }
 .filters .field {
-  flex: 1 1 140px;
+  flex: 1 1 180px;
 }
 .filters .field.date {
   flex: 1 1 210px;

@@ -1,4 +1,4 @@
-/* The console's frame: sidebar or tab bar, page header, columns and the sign-in page. */
+/* The console's frame: sidebar or tab bar, page header and columns. */
 body {
   font-size: 14px;
   line-height: 20px;
@@ -91,7 +91,10 @@ button:active {
   height: 44px;
   border: 1px solid var(--border);
   border-radius: 50%;
+  background: none;
+  color: var(--primary);
   font-size: 16px;
+  cursor: pointer;
 }
 .text-button {
   display: inline-flex;
@@ -156,47 +159,6 @@ button:active {
   gap: 8px;
 }
 
-.welcome {
-  position: relative;
-  display: flex;
-  flex-direction: column;
-  justify-content: space-between;
-  gap: 120px;
-  margin: 12px;
-  padding: 24px;
-  border-radius: 28px;
-  background:
-    linear-gradient(rgb(2 24 72 / 55%), transparent 35% 50%, rgb(2 24 72 / 85%)),
-    url('/static/console/welcome.jpg') center 40% / cover,
-    var(--primary);
-  color: #fff;
-}
-.welcome .brand,
-.welcome .text-button {
-  color: inherit;
-}
-.welcome img {
-  border: 2px solid #fff;
-  border-radius: 12px;
-}
-.welcome .text-button {
-  position: absolute;
-  top: 22px;
-  right: 24px;
-}
-.welcome-tagline {
-  max-width: 480px;
-  font-size: 24px;
-  font-weight: 700;
-  line-height: 1.25;
-}
-.signed-out main {
-  width: 100%;
-  max-width: 440px;
-  margin: auto;
-  padding: 16px 20px;
-}
-
 @media screen and (min-width: 900px) {
   .console {
     display: grid;
@@ -249,17 +211,6 @@ button:active {
   .sidebar-links a[aria-current='page'] {
     background: var(--primary);
     color: #fff;
-  }
-  .signed-out {
-    display: grid;
-    grid-template-columns: 1fr 1fr;
-    min-height: 100vh;
-  }
-  .welcome {
-    padding: 24px 40px 48px;
-  }
-  .welcome-tagline {
-    font-size: 38px;
   }
 }
 

@@ -137,7 +137,8 @@ video:not([hidden]) + .viewfinder {
   }
   .camera {
     gap: 12px;
-    min-height: 200px;
+    height: 190px;
+    min-height: 0;
   }
   video[hidden] + .viewfinder {
     width: 96px;

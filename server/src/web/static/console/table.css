@@ -66,13 +66,13 @@ td.numeric {
   tbody tr {
     display: flex;
     flex-wrap: wrap;
-    gap: 8px 12px;
+    gap: 4px 12px;
     padding: 12px 14px;
     border: 1px solid var(--border);
     border-radius: 16px;
   }
   td {
-    flex: 0 0 calc(50% - 6px);
+    flex: 0 0 100%;
     min-width: 0;
     padding: 0;
   }
@@ -86,14 +86,21 @@ td.numeric {
     flex: 0 1 auto;
     order: -1;
     max-width: 100%;
+    text-align: right;
   }
   td:has(.actions) {
-    flex-basis: 100%;
+    margin-top: 6px;
+  }
+  td:not(:first-child, .row-status, .blank, :has(.actions)) {
+    display: flex;
+    justify-content: space-between;
+    gap: 12px;
+    overflow-wrap: anywhere;
+    text-align: right;
   }
   td:not(:first-child, .row-status, :has(.actions))::before {
-    display: block;
+    flex: none;
     color: var(--text-secondary);
-    font-size: 12px;
     font-weight: 400;
     content: attr(data-label);
   }
