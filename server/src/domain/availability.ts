@@ -73,8 +73,12 @@ export function listScheduledDepartures(
 ): Departure[] {
   return dates
     .filter((date) => isOperatingDate(schedule, date))
-    .flatMap((date) => schedule.slots.map((slot) => ({ date, slot })))
-    .filter((departure) => isBeforeCutoff(schedule, departure, now));
+    .flatMap((date) => {
+      const departures = schedule.slots.map((slot) => ({ date, slot }));
+      // One check of midnight spares parsing the time of each slot on most dates.
+      if (isBeforeCutoff(schedule, { date, slot: '00:00' }, now)) return departures;
+      return departures.filter((departure) => isBeforeCutoff(schedule, departure, now));
+    });
 }
 
 /** `remainingSeatCount` is null when the capacity is unlimited. */

@@ -1,9 +1,10 @@
-import { and, between, sql } from 'drizzle-orm';
+import { and, between, eq } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { closedSlots, type Product } from '../../db/schema/catalog.ts';
 import { sales } from '../../db/schema/sales.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import {
+  type Departure,
   hasSeatsFor,
   listBookableDates,
   listScheduledDepartures,
@@ -13,84 +14,83 @@ import { heldSeatCountSql, holdsSeatsSql, subtractHeldSeats } from './count-free
 import { getActiveProduct } from './get-product.ts';
 import { toDepartureKey } from './lock-slot.ts';
 
-type DateRange = { from: string; to: string };
-
-function toIdArray(products: Product[]) {
-  return sql`${sql.param(products.map(({ id }) => id))}::uuid[]`;
+interface DateRange {
+  from: string;
+  to: string;
 }
 
-async function findClosedDepartureKeys(db: Database, products: Product[], range: DateRange) {
-  const rows = await db
-    .select()
-    .from(closedSlots)
-    .where(
-      and(
-        sql`${closedSlots.productId} = any(${toIdArray(products)})`,
-        between(closedSlots.date, range.from, range.to),
-      ),
-    );
-  return new Set(rows.map(toDepartureKey));
-}
+/** Without `productId`, every product. */
+type OccupancyScope = DateRange & { productId?: string };
 
-async function countHeldSeatsByDeparture(db: Database, products: Product[], range: DateRange) {
-  const limitedProducts = products.filter((product) => product.slotCapacity !== null);
-  if (limitedProducts.length === 0) return new Map<string, number>();
-  const departureColumns = { productId: sales.productId, date: sales.date, slot: sales.slot };
-  const rows = await db
-    .select({ ...departureColumns, seatCount: heldSeatCountSql })
-    .from(sales)
-    .where(
-      and(
-        sql`${sales.productId} = any(${toIdArray(limitedProducts)})`,
-        between(sales.date, range.from, range.to),
-        holdsSeatsSql,
-      ),
-    )
-    .groupBy(...Object.values(departureColumns));
-  return new Map(rows.map((row) => [toDepartureKey(row), row.seatCount]));
-}
-
-/** The departures that the schedule, cut-off and closures allow; a full one has 0 seats. */
-async function listOpenDepartures(
-  { db, clock }: Dependencies,
-  products: Product[],
-  requestedRange: Partial<DateRange>,
-) {
-  const now = clock.getTime();
-  const dates = listBookableDates(requestedRange, now);
-  const [from, to] = [dates[0], dates.at(-1)];
-  if (!from || !to) return [];
-
-  const [closedKeys, heldSeatCounts] = await Promise.all([
-    findClosedDepartureKeys(db, products, { from, to }),
-    countHeldSeatsByDeparture(db, products, { from, to }),
-  ]);
-  return products.flatMap((product) =>
-    listScheduledDepartures(product, dates, now).flatMap(({ date, slot }) => {
-      const key = toDepartureKey({ productId: product.id, date, slot });
-      if (closedKeys.has(key)) return [];
-      const heldSeatCount = heldSeatCounts.get(key) ?? 0;
-      const remainingSeatCount = subtractHeldSeats(product.slotCapacity, heldSeatCount);
-      return { productId: product.id, date, slot, remainingSeatCount };
-    }),
+function matchScope(table: typeof sales | typeof closedSlots, scope: OccupancyScope) {
+  return and(
+    between(table.date, scope.from, scope.to),
+    scope.productId ? eq(table.productId, scope.productId) : undefined,
   );
 }
 
-/** An absent bound of `range` is the booking window's. */
+function countHeldSeatsByDeparture(db: Database, scope: OccupancyScope) {
+  const departureColumns = { productId: sales.productId, date: sales.date, slot: sales.slot };
+  return db
+    .select({ ...departureColumns, seatCount: heldSeatCountSql })
+    .from(sales)
+    .where(and(matchScope(sales, scope), holdsSeatsSql))
+    .groupBy(...Object.values(departureColumns));
+}
+
+/** Reads the closures and the held seats in `scope`, to answer for any of its departures. */
+async function loadOccupancy(db: Database, scope: OccupancyScope, products: Product[]) {
+  const hasCapacity = products.some((product) => product.slotCapacity !== null);
+  const [closures, heldSeats] = await Promise.all([
+    db.select().from(closedSlots).where(matchScope(closedSlots, scope)),
+    hasCapacity ? countHeldSeatsByDeparture(db, scope) : [],
+  ]);
+  const closedKeys = new Set(closures.map(toDepartureKey));
+  const heldSeatCounts = new Map(heldSeats.map((row) => [toDepartureKey(row), row.seatCount]));
+
+  return (product: Product, { date, slot }: Departure) => {
+    const key = toDepartureKey({ productId: product.id, date, slot });
+    return {
+      isClosed: closedKeys.has(key),
+      remainingSeatCount: subtractHeldSeats(product.slotCapacity, heldSeatCounts.get(key) ?? 0),
+    };
+  };
+}
+
+/**
+ * The departures that the schedule, cut-off and closures allow; a full one has 0 seats.
+ * An absent bound of `range` is the booking window's.
+ */
 export async function listAvailability(
   dependencies: Dependencies,
   productId: string,
   range: Partial<DateRange>,
 ) {
-  return listOpenDepartures(dependencies, [await getActiveProduct(dependencies, productId)], range);
+  const product = await getActiveProduct(dependencies, productId);
+  const now = dependencies.clock.getTime();
+  const dates = listBookableDates(range, now);
+  const [from, to] = [dates[0], dates.at(-1)];
+  if (!from || !to) return [];
+
+  const getOccupancy = await loadOccupancy(dependencies.db, { productId, from, to }, [product]);
+  return listScheduledDepartures(product, dates, now).flatMap((departure) => {
+    const { isClosed, remainingSeatCount } = getOccupancy(product, departure);
+    return isClosed ? [] : { ...departure, remainingSeatCount };
+  });
 }
 
 /** The active products that have at least one free seat on `date`. */
 export async function listAvailableProductIds(dependencies: Dependencies, date: string) {
   const products = [...(await getCatalog(dependencies)).activeProductsById.values()];
-  const departures = await listOpenDepartures(dependencies, products, { from: date, to: date });
-  const productIds = departures
-    .filter(({ remainingSeatCount }) => hasSeatsFor(remainingSeatCount, 1))
-    .map(({ productId }) => productId);
-  return [...new Set(productIds)];
+  const now = dependencies.clock.getTime();
+  const range = { from: date, to: date };
+  const dates = listBookableDates(range, now);
+  const getOccupancy = await loadOccupancy(dependencies.db, range, products);
+
+  const hasFreeSeat = (product: Product) =>
+    listScheduledDepartures(product, dates, now).some((departure) => {
+      const { isClosed, remainingSeatCount } = getOccupancy(product, departure);
+      return !isClosed && hasSeatsFor(remainingSeatCount, 1);
+    });
+  return products.filter(hasFreeSeat).map(({ id }) => id);
 }
