@@ -10,7 +10,7 @@ import {
   useAppForm,
   validateWith,
 } from '@/components/form/use-app-form';
-import { NAME_INPUT_PROPS } from '@/components/onboarding/name-input-props';
+import { DisplayNameField } from '@/components/onboarding/display-name-field';
 import { StepHeader } from '@/components/onboarding/step-header';
 import { ZoneField } from '@/components/onboarding/zone-field';
 import { Button } from '@/components/ui/button';
@@ -54,13 +54,7 @@ export function AboutYouScreen({ navigation }: ScreenProps<'AboutYou'>) {
     >
       <PageTitle title={t('onboarding.aboutTitle')} subtitle={t('onboarding.aboutMessage')} />
       <form.AppField name="name" validators={validateWith(parseName)}>
-        {(field) => (
-          <field.TextField
-            {...NAME_INPUT_PROPS}
-            label={t('onboarding.name')}
-            hint={t('onboarding.nameHint')}
-          />
-        )}
+        {() => <DisplayNameField />}
       </form.AppField>
       <form.Field name="zone" validators={{ onSubmit: validateZone }}>
         {({ state, handleChange }) => (

@@ -5,7 +5,7 @@ import type { ScreenProps } from '@/app/navigation/routes';
 import { DiscardGuard } from '@/components/form/discard-guard';
 import { FormScreen } from '@/components/form/form-screen';
 import { FORM_DEFAULTS, useAppForm, validateWith } from '@/components/form/use-app-form';
-import { NAME_INPUT_PROPS } from '@/components/onboarding/name-input-props';
+import { DisplayNameField } from '@/components/onboarding/display-name-field';
 import { ZoneField } from '@/components/onboarding/zone-field';
 import { PartnerTypeField } from '@/components/profile/partner-type-field';
 import { Banner } from '@/components/ui/banner';
@@ -49,13 +49,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
     >
       <OfflineBanner />
       <form.AppField name="name" validators={validateWith(parseName)}>
-        {(field) => (
-          <field.TextField
-            {...NAME_INPUT_PROPS}
-            label={t('onboarding.name')}
-            hint={t('onboarding.nameHint')}
-          />
-        )}
+        {() => <DisplayNameField />}
       </form.AppField>
       <form.Field name="partnerType">
         {({ state, handleChange }) => (

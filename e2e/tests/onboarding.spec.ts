@@ -35,7 +35,7 @@ test('acceptance check 1: "Create sale" sends an unverified partner to verificat
   await app.open(await createTestPartner(server, { kycState: 'none' }));
 
   await app.getButton(/Isla Mujeres by catamaran/).click();
-  await app.getButton('Create sale').click();
+  await app.getButton(/^Create sale/).click();
 
   await expect(app.getButton('Submit for review')).toBeVisible();
 });
@@ -95,7 +95,7 @@ test('a new address is onboarded, rejected, resubmits, is approved and makes a f
   await app.getButton('Browse the catalog').click();
   await expect(app.getText('1 of 4')).toBeVisible();
   await app.getButton(/Isla Mujeres by catamaran/).click();
-  await app.getButton('Create sale').click();
+  await app.getButton(/^Create sale/).click();
   await fillSaleForm(app);
   expect(await submitSaleForm(app)).toContain(`${server.url}/pay/`);
 });
