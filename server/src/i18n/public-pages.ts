@@ -7,6 +7,8 @@ const es = {
   picks: 'Mis recomendaciones',
   noProducts: 'Pronto habrá experiencias aquí. Mientras tanto, cuéntame qué te gustaría hacer.',
   askAction: 'Preguntar',
+  askMe: 'Cuéntame tus planes',
+  allPicks: 'Ver todas sus recomendaciones',
   howItWorks: 'Cómo funciona',
   steps: {
     ask: { title: 'Pregunta sin compromiso', detail: 'Di qué te gusta, cuándo y cuántos son.' },
@@ -75,6 +77,8 @@ const en: typeof es = {
   picks: 'My picks',
   noProducts: 'Experiences are coming soon. Meanwhile, tell me what you would like to do.',
   askAction: 'Ask to book',
+  askMe: 'Tell me your plans',
+  allPicks: 'See all their picks',
   howItWorks: 'How it works',
   steps: {
     ask: { title: 'Ask, with no commitment', detail: 'Say what you like, when, and how many.' },

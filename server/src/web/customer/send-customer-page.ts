@@ -1,10 +1,10 @@
 import type { Request, Response } from 'express';
-import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import type { Config } from '../../config.ts';
 import { isLocale, type Locale } from '../../domain/locale.ts';
 import { buildWhatsAppUrl } from '../../domain/phone.ts';
 import { getRequestLocale } from '../../http/request-locale.ts';
 import { customerLayoutText } from '../../i18n/customer-layout.ts';
+import { formatSupportPhone } from '../../rendering/format-support-phone.ts';
 import { renderTemplate } from '../../rendering/render-template.ts';
 import { setPageHeaders } from '../page-headers.ts';
 
@@ -45,7 +45,7 @@ export function sendCustomerPage(
       otherLocale,
       otherLocaleUrl: `?${otherLocaleQuery}`,
       operatorName: config.OPERATOR_NAME,
-      supportPhone: parsePhoneNumberWithError(config.SUPPORT_PHONE).formatInternational(),
+      supportPhone: formatSupportPhone(config),
       supportUrl: buildWhatsAppUrl(config.SUPPORT_PHONE, layoutText.supportGreeting),
       ...data,
     }),

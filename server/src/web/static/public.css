@@ -88,11 +88,11 @@
   padding: 18px 20px 20px;
 }
 .partner-hero .partner-line {
-  align-items: flex-end;
   gap: 10px;
   margin-bottom: 4px;
 }
 .partner-hero > img + div .partner-line {
+  align-items: flex-end;
   margin-top: -50px;
 }
 .partner-hero .avatar {
@@ -112,6 +112,7 @@
   display: flex;
   flex-direction: column;
   gap: 2px;
+  height: 100%;
   color: var(--text);
   font-weight: 400;
 }
@@ -127,6 +128,13 @@
 .product-card h3 {
   font-size: 15px;
   line-height: 20px;
+}
+.price-line {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: baseline;
+  gap: 0 4px;
+  margin-top: auto;
 }
 .product-card-photo {
   position: relative;
@@ -206,7 +214,7 @@
   color: var(--text-secondary);
 }
 .checklist.included {
-  grid-template-columns: repeat(auto-fill, minmax(150px, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(132px, 1fr));
 }
 .checklist.included .ionicon {
   color: var(--primary);
@@ -268,12 +276,11 @@
 }
 
 .action-bar {
-  position: sticky;
-  bottom: 0;
+  position: fixed;
+  inset: auto 0 0;
   display: flex;
   align-items: center;
   gap: 20px;
-  margin: 0 -16px;
   padding: 14px 20px max(14px, env(safe-area-inset-bottom));
   border-radius: 28px 28px 0 0;
   background: var(--background);
@@ -337,12 +344,34 @@
     scrollbar-width: thin;
   }
   .gallery figure {
-    flex-basis: 46%;
+    flex-basis: 26%;
     height: 380px;
     aspect-ratio: auto;
+    scroll-snap-align: start;
+  }
+  .gallery figure:first-child {
+    flex-basis: 46%;
+  }
+  .ask-panel {
+    align-items: center;
+    padding: 40px 40px 40px 56px;
+    border-radius: 24px;
+    background: var(--primary-tint);
+  }
+  .ask-panel .icon-list {
+    gap: 28px;
+  }
+  .ask-panel .secondary {
+    color: var(--neutral);
   }
   .action-bar {
     display: none;
+  }
+}
+@media (min-width: 860px) and (min-height: 800px) {
+  .product-details + .card {
+    position: sticky;
+    top: 16px;
   }
 }
 @media (prefers-reduced-motion: no-preference) {

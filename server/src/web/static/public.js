@@ -8,6 +8,11 @@ document.getElementById('print')?.addEventListener('click', () => print());
 if (form) {
   const submitButton = form.querySelector('button');
   form.querySelector('[aria-invalid]')?.focus();
+  form.addEventListener('input', ({ target }) => {
+    target.removeAttribute('aria-invalid');
+    target.removeAttribute('aria-describedby');
+    document.getElementById(`${target.id}-error`)?.remove();
+  });
   form.addEventListener('submit', (event) => {
     // Without a connection the browser would replace the typed form with its own error page.
     if (!navigator.onLine) event.preventDefault();
