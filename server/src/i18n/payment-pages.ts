@@ -18,7 +18,7 @@ const es = {
   askForNewLink: (name: string) =>
     `Ya no se puede pagar con él. Si aún quieres ir, pídele uno nuevo a ${name || 'quien te lo envió'}.`,
   paymentReceipt: (amount: string, instant: string) =>
-    `Pagaste ${amount} en pesos mexicanos el ${instant}. No tienes nada más que pagar.`,
+    `Pagaste ${amount} en pesos mexicanos el ${instant}. Tu reserva está pagada por completo.`,
   calendar: 'Calendario',
   print: 'Imprimir',
   checkedInTitle: (name: string) => `¡Que lo disfrutes, ${name}!`,
@@ -46,7 +46,7 @@ const en: typeof es = {
   askForNewLink: (name) =>
     `It can no longer be paid. If you still want to go, ask ${name || 'the person who sent it'} for a new one.`,
   paymentReceipt: (amount, instant) =>
-    `You paid ${amount} in Mexican pesos on ${instant}. There is nothing more to pay.`,
+    `You paid ${amount} in Mexican pesos on ${instant}. Your booking is paid in full.`,
   calendar: 'Calendar',
   print: 'Print',
   checkedInTitle: (name) => `Enjoy it, ${name}`,

@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { toCancunDate, toCancunTime } from '../../domain/calendar.ts';
 import { formatDate } from '../../domain/date-format.ts';
 import { payoutProfilesText } from '../../i18n/payout-profiles.ts';
+import { formatSupportPhone } from '../../rendering/format-support-phone.ts';
 import { renderMessageMail } from '../../rendering/render-mail.ts';
 
 /** Ignores the notification settings: this mail is how a partner learns of a change by an intruder. */
@@ -30,7 +31,7 @@ export async function sendClabeMail(
       paragraphs: [
         text.clabeSavedAccount(`···· ${lastDigits}${bankName ? ` (${bankName})` : ''}`),
         text.clabeSavedTime(date, toCancunTime(createdAt)),
-        text.clabeSavedWarning(config.SUPPORT_PHONE),
+        text.clabeSavedWarning(formatSupportPhone(config)),
       ],
     }),
   );

@@ -1,4 +1,3 @@
-import { parsePhoneNumberWithError } from 'libphonenumber-js';
 import type { Config } from '../../config.ts';
 import { toCancunDate, toCancunTime } from '../../domain/calendar.ts';
 import { formatDate } from '../../domain/date-format.ts';
@@ -8,6 +7,7 @@ import { buildWhatsAppUrl } from '../../domain/phone.ts';
 import { buildMapUrl } from '../../domain/product.ts';
 import { capitalizeText, formatBookingCode, getFirstName } from '../../domain/text.ts';
 import { bookingText } from '../../i18n/booking.ts';
+import { formatSupportPhone } from '../../rendering/format-support-phone.ts';
 import type { Booking } from './read-booking.ts';
 import { buildPaymentLinkUrl } from './sale-links.ts';
 
@@ -53,10 +53,7 @@ export function describeBooking(config: Config, booking: Booking, locale: Locale
     whatToBring: product.whatToBring.map((item) => item[locale]),
     cancellationPolicy: product.cancellationPolicy?.[locale] ?? text.defaultCancellationPolicy,
     linkUrl: buildPaymentLinkUrl(config, sale),
-    mailFooter: text.mailFooter(
-      config.OPERATOR_NAME,
-      parsePhoneNumberWithError(config.SUPPORT_PHONE).formatInternational(),
-    ),
+    mailFooter: text.mailFooter(config.OPERATOR_NAME, formatSupportPhone(config)),
     supportUrl: buildWhatsAppUrl(config.SUPPORT_PHONE, text.supportGreeting(code)),
   };
 }

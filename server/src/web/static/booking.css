@@ -116,6 +116,9 @@
   border-radius: 16px;
   background: var(--background);
 }
+.ticket .detail-row dt {
+  max-width: 36%;
+}
 .ticket-code {
   padding: 14px 0;
   border-bottom: 2px dashed var(--border);
