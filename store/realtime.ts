@@ -14,11 +14,11 @@ const MAX_RETRY_DELAY_MS = 30_000;
 /** The first element of the query keys that each event makes stale. */
 const QUERY_ROOTS_BY_EVENT: Record<RealtimeEventType, string[]> = {
   'sale.updated': ['sales', 'wallet', 'leads', 'team', 'availability', 'getting-started'],
-  'kyc.updated': ['me', 'kyc', 'getting-started', 'personal-page'],
+  'kyc.updated': ['me', 'kyc', 'team', 'getting-started', 'personal-page'],
   'lead.assigned': ['leads'],
   'lead.updated': ['leads'],
   'payout.updated': ['wallet', 'payouts', 'sales'],
-  'team.updated': ['team', 'me', 'getting-started'],
+  'team.updated': ['team', 'me', 'sales', 'getting-started'],
   'product.updated': ['catalog', 'availability', 'zones'],
   'account.updated': ['me'],
   'notification.created': ['notifications'],

@@ -2,6 +2,7 @@ import englishNames from 'i18n-iso-countries/langs/en.json';
 import spanishNames from 'i18n-iso-countries/langs/es.json';
 import { type CountryCode, getCountries, getCountryCallingCode } from 'libphonenumber-js';
 import type { Locale, Localized } from '@domain/locale';
+import { FREQUENT_COUNTRIES } from '@domain/phone-input';
 import { normalizeSearchText, splitSearchTerms } from '@domain/text';
 
 export interface Country {
@@ -17,20 +18,6 @@ const NAMES: Localized<Record<string, string | string[]>> = {
   en: englishNames.countries,
 };
 
-/** Where most of Cancún's visitors come from. */
-const FREQUENT_COUNTRIES: CountryCode[] = [
-  'US',
-  'MX',
-  'CA',
-  'GB',
-  'AR',
-  'CO',
-  'ES',
-  'BR',
-  'FR',
-  'DE',
-];
-
 // prettier-ignore
 const SPANISH_SPEAKING_COUNTRIES: CountryCode[] = [
   'AR', 'BO', 'CL', 'CO', 'CR', 'CU', 'DO', 'EC', 'ES', 'GQ', 'GT', 'HN', 'MX', 'NI', 'PA', 'PE', 'PR', 'PY', 'SV', 'UY', 'VE',
@@ -39,9 +26,8 @@ const SPANISH_SPEAKING_COUNTRIES: CountryCode[] = [
 const listNames = (code: CountryCode, locale: Locale) => [NAMES[locale][code] ?? []].flat();
 
 function getRank(code: CountryCode): number {
-  return FREQUENT_COUNTRIES.includes(code)
-    ? FREQUENT_COUNTRIES.indexOf(code)
-    : FREQUENT_COUNTRIES.length;
+  const index = FREQUENT_COUNTRIES.findIndex((frequentCode) => frequentCode === code);
+  return index === -1 ? FREQUENT_COUNTRIES.length : index;
 }
 
 /** Matches a name in either language, the ISO code or the calling code. Frequent countries come first. */

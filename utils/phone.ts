@@ -3,8 +3,8 @@ import {
   getCountryCallingCode,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js';
-import type { ParseResult } from '@domain/input';
 import { createPhoneParser, normalizePhoneInput } from '@domain/phone';
+import { createPhoneInputParser } from '@domain/phone-input';
 
 /** What the phone field holds. `text` may itself start with a country code, which then wins. */
 export interface PhoneInput {
@@ -19,20 +19,10 @@ export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }
 
-export function parsePhoneInput({ country, text }: PhoneInput): ParseResult {
-  const result = parseInternationalPhone(text);
-  if ('value' in result || !country || result.errorCode === 'required') return result;
-  // The first form drops Mexico's retired prefixes; the second allows a repeated country code.
-  const candidates = [
-    `+${getCountryCallingCode(country)}${text}`,
-    parsePhoneNumberFromString(text, country)?.number ?? '',
-  ];
-  return (
-    candidates.map(parseInternationalPhone).find((candidate) => 'value' in candidate) ?? {
-      errorCode: 'invalid_phone',
-    }
-  );
-}
+export const parsePhoneInput = createPhoneInputParser<CountryCode>({
+  getCountryCallingCode,
+  parsePhoneNumberFromString,
+});
 
 /** Moves the country code of a complete international number from `text` to the selector. */
 export function toPhoneInput(text: string, country: CountryCode | null = null): PhoneInput {

@@ -1,3 +1,4 @@
+import './disable-animations';
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
@@ -35,10 +36,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// The sheet's scroll view looks up its native node, which Jest does not have.
+// The scroll view looks up its native node, and the backdrop follows a layout; Jest has neither.
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet'),
+  BottomSheetBackdrop: () => null,
   BottomSheetScrollView: require('react-native').ScrollView,
 }));
 

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useQuery } from '@tanstack/react-query';
-import type { ComponentType } from 'react';
+import { type ComponentType, Fragment } from 'react';
 import { colors } from '@/constants/theme';
 import { meQueryOptions } from '@/store/api/account';
 import { useSessionStore } from '@/store/session';
@@ -60,12 +60,18 @@ export function RootNavigator() {
   return (
     <Stack.Navigator
       screenOptions={SCREEN_OPTIONS}
-      screenLayout={({ route, children }) => (
-        <>
-          {children}
-          {route.name === 'Tabs' && <SessionEffects {...link} />}
-        </>
-      )}
+      screenLayout={({ route, children }) =>
+        route.name === 'Tabs' ? (
+          <>
+            {children}
+            <SessionEffects {...link} />
+          </>
+        ) : (
+          // Opening another sale or lead from the same screen changes only the params, and must not
+          // inherit the previous one's open sheet, typed note or scroll position.
+          <Fragment key={JSON.stringify(route.params)}>{children}</Fragment>
+        )
+      }
     >
       {Object.entries(SCREENS_BY_STAGE[stage]).map(([name, component]) => (
         <Stack.Screen

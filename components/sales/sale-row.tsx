@@ -65,6 +65,7 @@ export function SaleOverview({ sale }: { sale: SaleSummary }) {
           <Text
             variant="caption"
             color="textSecondary"
+            style={styles.date}
           >{`\u00a0· ${formatDate(sale.date, 'dayMonth')}`}</Text>
         </Row>
         {!sale.isOwnSale && sale.visibility === 'full' && (
@@ -94,5 +95,6 @@ const styles = StyleSheet.create({
   card: { padding: spacing.md },
   photo: { width: 64, height: 64, borderRadius: radii.input },
   productName: { flexShrink: 1 },
+  date: { flexShrink: 0 },
   lastLine: { marginTop: spacing.xs },
 });

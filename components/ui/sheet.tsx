@@ -139,5 +139,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });
