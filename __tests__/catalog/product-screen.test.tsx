@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { ProductPhotosScreen } from '@/app/catalog/product-photos-screen';
 import { ProductPickerScreen } from '@/app/catalog/product-picker-screen';
 import { ProductScreen } from '@/app/catalog/product-screen';
+import { mockPersonalPage, PAGE } from '../personal-page/fixtures';
 import { mockApi } from '../support/mock-api';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { createPhoto, createProduct, mockCatalog } from './catalog-fixtures';
@@ -121,6 +122,15 @@ describe('the details', () => {
     await pressControl('Share');
     expect(services.shareText).toHaveBeenCalledWith(
       'Isla Mujeres by catamaran, from MX$1,500 per adult. See the photos and details: https://sacbe.test/p/product-1',
+    );
+  });
+
+  it("shares a link that names the partner's page", async () => {
+    mockPersonalPage();
+    const { services } = await renderProduct();
+    await pressControl('Share');
+    expect(services.shareText).toHaveBeenCalledWith(
+      expect.stringContaining(`/p/product-1?partner=${PAGE.slug}`),
     );
   });
 
