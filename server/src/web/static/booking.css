@@ -117,7 +117,7 @@
   background: var(--background);
 }
 .ticket .detail-row dt {
-  max-width: 36%;
+  max-width: 40%;
 }
 .ticket-code {
   padding: 14px 0;
