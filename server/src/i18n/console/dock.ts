@@ -26,7 +26,7 @@ const es = {
   manifest: {
     bookings: 'Reservas',
     guests: 'Personas',
-    checkedIn: 'Con check-in',
+    checkedIn: 'Llegaron',
     closed: 'Cerrada',
     closedCaption: 'Esta salida está cerrada.',
     wholeDay: 'Lista del día',

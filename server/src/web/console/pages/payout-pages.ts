@@ -1,4 +1,5 @@
 import { formatMoney } from '../../../domain/money.ts';
+import { getPeriod } from '../../../domain/payout.ts';
 import { formatBookingCode } from '../../../domain/text.ts';
 import { idParamsSchema } from '../../../http/field-schemas.ts';
 import { countPayoutsNeedingAction } from '../../../modules/payouts/count-payouts.ts';
@@ -25,15 +26,19 @@ const payoutListPage = definePage({
       listPayouts(dependencies, query),
       countPayoutsNeedingAction(dependencies),
     ]);
-    return createPayoutSectionView(context, [
-      !query.userId && {
-        type: 'stats',
-        items: [
-          { label: payouts.filters.due, value: formatMoney(counts.dueMxn), tone: 'primary' },
-          { label: payouts.filters.processing, value: counts.processingCount },
-          { label: payouts.filters.held, value: counts.heldCount },
-        ],
-      },
+    const scope = query.periodStart
+      ? formatPeriod(context, getPeriod(query.periodStart))
+      : query.userId && page.items[0]?.partnerName;
+    const view = createPayoutSectionView(context, [
+      !query.userId &&
+        !query.periodStart && {
+          type: 'stats',
+          items: [
+            { label: payouts.filters.due, value: formatMoney(counts.dueMxn), tone: 'primary' },
+            { label: payouts.filters.processing, value: counts.processingCount },
+            { label: payouts.filters.held, value: counts.heldCount },
+          ],
+        },
       {
         type: 'filters',
         chips: {
@@ -77,6 +82,7 @@ const payoutListPage = definePage({
           : { iconName: 'wallet', ...payouts.empty },
       ),
     ]);
+    return { ...view, subtitle: scope };
   },
 });
 

@@ -121,6 +121,8 @@ function createWarning(
 
 function createCustomerBlock({ text, format }: BaseContext, sale: OperatorSale): Block {
   const { sales, common } = text;
+  // A refund voids the voucher, whatever became of its delivery.
+  const voucher = sale.refund ? null : sale.voucher;
   const resendLink = {
     label: sales.resend.action,
     href: `/console/sales/${sale.id}/resend-voucher`,
@@ -132,7 +134,7 @@ function createCustomerBlock({ text, format }: BaseContext, sale: OperatorSale):
       [common.phone, { text: format.phone(sale.customerPhone), href: `tel:${sale.customerPhone}` }],
       [common.email, sale.customerEmail],
       [common.language, common.languages[sale.customerLocale]],
-      [sales.voucher, sale.voucher && toStatus(sales.voucherStates, sale.voucher.deliveryState)],
+      [sales.voucher, voucher && toStatus(sales.voucherStates, voucher.deliveryState)],
     ],
     actions: sale.state === 'paid' ? [resendLink] : [],
   };
