@@ -1,4 +1,5 @@
 import type { Localized } from '../domain/locale.ts';
+import { categoryNames } from './product-categories.ts';
 
 const es = {
   pageTitle: (partnerName: string) => `El Caribe mexicano con ${partnerName}`,
@@ -39,15 +40,7 @@ const es = {
   howToBookTitle: '¿Quieres reservar?',
   howToBookMessage:
     'Responde a quien te compartió esta página. Te enviará un enlace seguro para pagar con tarjeta.',
-  categories: {
-    tour: 'Tour',
-    catamaran: 'Catamarán',
-    cenote: 'Cenote',
-    diving: 'Buceo',
-    transfer: 'Traslado',
-    nightlife: 'Vida nocturna',
-    restaurant: 'Restaurante',
-  },
+  categories: categoryNames.es,
   tags: {
     families: 'Para familias',
     couples: 'Para parejas',
@@ -108,15 +101,7 @@ const en: typeof es = {
   howToBookTitle: 'Want to book?',
   howToBookMessage:
     'Reply to the person who shared this page. They will send you a secure link to pay by card.',
-  categories: {
-    tour: 'Tour',
-    catamaran: 'Catamaran',
-    cenote: 'Cenote',
-    diving: 'Diving',
-    transfer: 'Transfer',
-    nightlife: 'Nightlife',
-    restaurant: 'Restaurant',
-  },
+  categories: categoryNames.en,
   tags: {
     families: 'For families',
     couples: 'For couples',

@@ -1,6 +1,7 @@
 import type { Localized } from '../../domain/locale.ts';
 
 const MAX_LISTED_SLOT_COUNT = 3;
+import { categoryNames } from '../product-categories.ts';
 
 const es = {
   create: 'Nuevo producto',
@@ -62,15 +63,7 @@ const es = {
     cancellationPolicy: { label: 'Política de cancelación' },
   },
   commissionTypes: { percent: 'Porcentaje del total', fixed: 'Monto fijo por persona' },
-  categories: {
-    tour: 'Tour',
-    catamaran: 'Catamarán',
-    cenote: 'Cenote',
-    diving: 'Buceo',
-    transfer: 'Traslado',
-    nightlife: 'Vida nocturna',
-    restaurant: 'Restaurante',
-  },
+  categories: categoryNames.es,
   tags: {
     families: 'Familias',
     couples: 'Parejas',
@@ -166,15 +159,7 @@ const en: typeof es = {
     cancellationPolicy: { label: 'Cancellation policy' },
   },
   commissionTypes: { percent: 'Percentage of the total', fixed: 'Fixed amount per person' },
-  categories: {
-    tour: 'Tour',
-    catamaran: 'Catamaran',
-    cenote: 'Cenote',
-    diving: 'Diving',
-    transfer: 'Transfer',
-    nightlife: 'Nightlife',
-    restaurant: 'Restaurant',
-  },
+  categories: categoryNames.en,
   tags: {
     families: 'Families',
     couples: 'Couples',

@@ -249,7 +249,7 @@
 }
 .inquiry-form select {
   padding-right: 40px;
-  background: url('/static/console/chevron.svg') right 14px center / 16px no-repeat;
+  background: url('/static/chevron.svg') right 14px center / 16px no-repeat;
   text-overflow: ellipsis;
 }
 .inquiry-form input[type='date'] {

@@ -33,7 +33,7 @@ textarea {
 }
 .field.select select {
   padding-right: 40px;
-  background-image: url('/static/console/chevron.svg');
+  background-image: url('/static/chevron.svg');
   background-position: right 14px center;
   background-repeat: no-repeat;
   text-overflow: ellipsis;
