@@ -1,9 +1,17 @@
 import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
 import { type DestinationStream, type Logger, pino } from 'pino';
 
+/** SMTP errors name addresses, and PostgreSQL's data exceptions (class 22) quote the value. */
+function maskMessage(error: Error): string {
+  const isDataException = error instanceof pg.DatabaseError && error.code?.startsWith('22');
+  const message = isDataException ? error.message.replace(/".*"/s, '[value]') : error.message;
+  return message.replace(/\S+@\S+/g, '[email]');
+}
+
 /**
- * Keeps an error's type, code and stack frames. Drizzle's messages contain bound parameters and
- * SMTP's contain addresses, so a query error is replaced by its cause and addresses are masked.
+ * Keeps an error's type, code and stack frames. Drizzle's messages contain bound parameters, so a
+ * query error is replaced by its cause.
  */
 export function serializeError(error: unknown): Record<string, unknown> {
   if (error instanceof DrizzleQueryError) {
@@ -13,8 +21,11 @@ export function serializeError(error: unknown): Record<string, unknown> {
   return {
     type: error.name,
     code: 'code' in error ? error.code : undefined,
-    message: error.message.replace(/\S+@\S+/g, '[email]'),
-    stack: error.stack?.split('\n').filter((line) => line.trimStart().startsWith('at ')),
+    message: maskMessage(error),
+    stack: error.stack
+      ?.replace(error.message, '')
+      .split('\n')
+      .filter((line) => line.startsWith('    at ')),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
 }

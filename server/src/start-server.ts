@@ -1,10 +1,21 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { promisify } from 'node:util';
+import { createServer, type Server } from 'node:http';
 import { type AppOptions, createApp } from './create-app.ts';
 import type { Dependencies } from './dependencies.ts';
 import { startJobRunner } from './jobs/start-job-runner.ts';
 import { attachRealtimeServer } from './realtime/attach-realtime-server.ts';
+
+const DRAIN_TIMEOUT_MS = 20_000;
+
+async function drainRequests(httpServer: Server): Promise<void> {
+  // `close` waits for a keep-alive connection for as long as its client keeps using it.
+  httpServer.prependListener('request', (_request, response) => {
+    response.setHeader('Connection', 'close');
+  });
+  const timer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
+  await once(httpServer.close(), 'close');
+  clearTimeout(timer);
+}
 
 /** Starts HTTP, the WebSocket and the jobs. `stop` drains requests and jobs before it resolves. */
 export async function startServer(dependencies: Dependencies, options?: AppOptions) {
@@ -18,7 +29,7 @@ export async function startServer(dependencies: Dependencies, options?: AppOptio
   return {
     async stop() {
       realtimeServer.close();
-      await Promise.all([promisify(httpServer.close.bind(httpServer))(), jobRunner.stop()]);
+      await Promise.all([drainRequests(httpServer), jobRunner.stop()]);
       await eventListener.stop();
       await pool.end();
     },

@@ -3,6 +3,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 import pg from 'pg';
+import { CONNECTION_OPTIONS } from './connection.ts';
 
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
@@ -10,7 +11,7 @@ export async function migrateDatabase(
   databaseUrl: string,
   migrationsFolder = MIGRATIONS_DIRECTORY,
 ): Promise<void> {
-  const client = new pg.Client(databaseUrl);
+  const client = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: databaseUrl });
   await client.connect();
   try {
     // Concurrent migrations fail, so they queue on a lock that ends with the connection.

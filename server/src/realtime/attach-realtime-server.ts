@@ -7,7 +7,7 @@ import { findSession } from '../modules/accounts/find-session.ts';
 import type { PublishedEvent } from './publish-events.ts';
 
 const AUTHENTICATION_TIMEOUT_MS = 5000;
-const PING_INTERVAL_MS = 30_000;
+export const PING_INTERVAL_MS = 30_000;
 const SERVICE_RESTART_CLOSE_CODE = 1012;
 
 const authMessageSchema = z.object({ type: z.literal('auth'), token: z.string() });
@@ -25,6 +25,7 @@ export function attachRealtimeServer(httpServer: Server, dependencies: Dependenc
   const server = new WebSocketServer({ server: httpServer, path: '/realtime', maxPayload: 1024 });
   /** For each user, their sockets and the session that each belongs to. */
   const socketsByUserId = new Map<string, Map<WebSocket, string>>();
+  const socketsAwaitingPong = new WeakSet<WebSocket>();
 
   async function authenticateSocket(
     socket: WebSocket,
@@ -66,6 +67,15 @@ export function attachRealtimeServer(httpServer: Server, dependencies: Dependenc
     for (const socket of server.clients) socket.close(SERVICE_RESTART_CLOSE_CODE);
   }
 
+  /** Keeps proxies from closing idle sockets, and drops those that ignored the previous ping. */
+  function pingSockets() {
+    for (const socket of server.clients) {
+      if (socketsAwaitingPong.has(socket)) socket.terminate();
+      else socket.ping();
+      socketsAwaitingPong.add(socket);
+    }
+  }
+
   server.on('connection', (socket) => {
     const closeTimer = setTimeout(
       () => socket.close(UNAUTHORIZED_CLOSE_CODE),
@@ -73,6 +83,7 @@ export function attachRealtimeServer(httpServer: Server, dependencies: Dependenc
     );
     socket.on('close', () => clearTimeout(closeTimer));
     socket.on('error', () => socket.terminate());
+    socket.on('pong', () => socketsAwaitingPong.delete(socket));
     socket.once('message', (message) => {
       authenticateSocket(socket, message, closeTimer).catch((error: unknown) => {
         logger.error({ err: error }, 'Socket authentication failed');
@@ -85,11 +96,7 @@ export function attachRealtimeServer(httpServer: Server, dependencies: Dependenc
   eventListener.on('event', deliverEvent);
   // Clients refetch when they reconnect, which recovers the events that the listener missed.
   eventListener.on('reconnect', closeAllSockets);
-  // Pings keep proxies from closing idle sockets, and make TCP notice a peer that is gone.
-  const pingTimer = setInterval(
-    () => server.clients.forEach((socket) => socket.ping()),
-    PING_INTERVAL_MS,
-  );
+  const pingTimer = setInterval(pingSockets, PING_INTERVAL_MS);
 
   return {
     close() {

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { CONNECTION_TIMEOUT_MS } from '../db/connection.ts';
+import { CONNECTION_OPTIONS } from '../db/connection.ts';
 import { EVENT_CHANNEL, type PublishedEvent } from './publish-events.ts';
 
 const RECONNECT_DELAY_MS = 1000;
@@ -20,11 +20,7 @@ export class EventListener extends EventEmitter<{ event: [PublishedEvent]; recon
   }
 
   async start(): Promise<void> {
-    const client = new pg.Client({
-      connectionString: this.databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-    });
+    const client = new pg.Client({ ...CONNECTION_OPTIONS, connectionString: this.databaseUrl });
     this.client = client;
     client.on('notification', ({ payload }) => payload && this.emit('event', JSON.parse(payload)));
     client.on('error', (error) => this.logger.warn({ err: error }, 'Event listener disconnected'));

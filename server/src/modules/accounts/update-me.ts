@@ -1,7 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
-import { getOnlyRow } from '../../db/query-helpers.ts';
 import { type User, users } from '../../db/schema/accounts.ts';
+import { createDeletedAccountError } from './assert-account-exists.ts';
 import { getMe } from './get-me.ts';
 
 export async function updateMe(
@@ -11,6 +11,11 @@ export async function updateMe(
 ) {
   // Drizzle refuses an update without columns.
   if (Object.keys(changes).length === 0) return getMe(db, partner);
-  const rows = await db.update(users).set(changes).where(eq(users.id, partner.id)).returning();
-  return getMe(db, getOnlyRow(rows));
+  const [updatedPartner] = await db
+    .update(users)
+    .set(changes)
+    .where(and(eq(users.id, partner.id), isNull(users.deletedAt)))
+    .returning();
+  if (!updatedPartner) throw createDeletedAccountError();
+  return getMe(db, updatedPartner);
 }

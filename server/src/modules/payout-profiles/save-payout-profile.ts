@@ -14,6 +14,7 @@ import { getTaxpayerKind, isRegimeAllowed } from '../../domain/tax-data.ts';
 import { createValidationError } from '../../errors.ts';
 import { enqueueJobs } from '../../jobs/define-job.ts';
 import { publishEvents } from '../../realtime/publish-events.ts';
+import { assertAccountExists } from '../accounts/assert-account-exists.ts';
 import { assertRecentlyAuthenticated } from '../accounts/reauthenticate.ts';
 import { getBankName } from './clabe.ts';
 import { getPayoutProfile } from './get-payout-profile.ts';
@@ -72,6 +73,7 @@ export function savePayoutProfile(
   const { userId } = session;
   const now = clock.getTime();
   return db.transaction(async (tx) => {
+    await assertAccountExists(tx, userId);
     const storedProfile = await lockProfile(tx, userId);
     const profile = { ...storedProfile, ...changes };
     assertValidProfile(profile, storedProfile);

@@ -10,6 +10,10 @@ import { calculateCommission, calculateTotal } from '../../domain/commission.ts'
 import { type Share, splitCommission } from '../../domain/split.ts';
 import { createConflictError } from '../../errors.ts';
 import { generateToken } from '../../tokens.ts';
+import {
+  buildAccountExistsCondition,
+  createDeletedAccountError,
+} from '../accounts/assert-account-exists.ts';
 import { reserveSeats } from '../catalog/reserve-seats.ts';
 import { linkSaleToLead } from '../leads/link-sale.ts';
 import { createShares } from '../payouts/create-shares.ts';
@@ -40,7 +44,7 @@ const INITIAL_COLUMNS = {
   checkedInAt: null,
 } as const;
 
-/** Inserts a `Sale` and the first row of its timeline in one round trip. */
+/** Inserts a `Sale` and the first row of its timeline, and checks its seller, in one round trip. */
 const getInsertQuery = memoizeByKey((tx: Database) => {
   const placeholders = Object.fromEntries(
     Object.keys(getTableColumns(sales)).map((name) => [name, sql.placeholder(name)]),
@@ -52,6 +56,7 @@ const getInsertQuery = memoizeByKey((tx: Database) => {
     .with(newSale)
     .insert(saleEvents)
     .values({ saleId: placeholders.id, type: 'created', createdAt: placeholders.createdAt })
+    .returning({ hasSeller: buildAccountExistsCondition(placeholders.sellerId) })
     .prepare('insert_sale');
 });
 
@@ -117,7 +122,8 @@ export async function insertSale(tx: Database, draft: SaleDraft) {
   if (sale.leadId) {
     await linkSaleToLead(tx, { leadId: sale.leadId, sellerId: seller.id, saleId: sale.id, now });
   }
-  await getInsertQuery(tx).execute(sale);
+  const { hasSeller } = getOnlyRow(await getInsertQuery(tx).execute(sale));
+  if (!hasSeller) throw createDeletedAccountError();
   await createShares(tx, sale.id, shares);
   // A solo seller learns of the sale from the response; NOTIFY would serialize the commits.
   if (shares.length > 1) await publishSaleUpdate(tx, sale.id);

@@ -4,6 +4,7 @@ import { teamInvitations } from '../../db/schema/teams.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getTeam } from './get-team.ts';
 import { createBlockError, findBlockReason } from './invitation-blocks.ts';
+import { lockMembership } from './lock-membership.ts';
 import { assertUnanswered, lockReceivedInvitation } from './lock-received-invitation.ts';
 import { adjustOwnerPercent, insertMember } from './membership.ts';
 import { recordTeamChange } from './record-team-change.ts';
@@ -12,6 +13,7 @@ import { selectTeamOfMember } from './team-queries.ts';
 /** Idempotent while `invitee` stays in the team, so a lost response can be retried. */
 export function acceptInvitation({ db, clock }: Dependencies, invitee: User, invitationId: string) {
   return db.transaction(async (tx) => {
+    await lockMembership(tx, invitee.id);
     const { invitation, team } = await lockReceivedInvitation(tx, invitee, invitationId);
     const [currentTeam] = await selectTeamOfMember(tx, invitee.id);
     if (currentTeam?.id === team.id) return getTeam(tx, invitee.id);

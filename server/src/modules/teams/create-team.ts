@@ -4,6 +4,7 @@ import { teams } from '../../db/schema/teams.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { getTeam } from './get-team.ts';
 import { createBlockError } from './invitation-blocks.ts';
+import { lockMembership } from './lock-membership.ts';
 import { insertMember } from './membership.ts';
 import { recordTeamChange } from './record-team-change.ts';
 
@@ -12,6 +13,7 @@ export async function createTeam({ db, clock }: Dependencies, owner: User, name:
   if (owner.kycState !== 'approved') throw createBlockError('kyc_required');
   const now = clock.getTime();
   return db.transaction(async (tx) => {
+    await lockMembership(tx, owner.id);
     const team = getOnlyRow(
       await tx.insert(teams).values({ name, ownerId: owner.id, createdAt: now }).returning(),
     );

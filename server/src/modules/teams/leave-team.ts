@@ -3,6 +3,7 @@ import type { Database } from '../../db/connection.ts';
 import { users } from '../../db/schema/accounts.ts';
 import { teamInvitations } from '../../db/schema/teams.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { lockMembership } from './lock-membership.ts';
 import { lockTeamOfMember } from './lock-team.ts';
 import { removeFromLockedTeam } from './remove-member.ts';
 
@@ -15,6 +16,7 @@ export async function leaveTeamForDeletion(
   { clock }: Dependencies,
   userId: string,
 ): Promise<void> {
+  await lockMembership(tx, userId);
   const team = await lockTeamOfMember(tx, userId, 'update');
   if (team) {
     const now = clock.getTime();

@@ -19,7 +19,11 @@ export async function lockReceivedInvitation(
     .select({ teamId: teamInvitations.teamId })
     .from(teamInvitations)
     .where(isReceivedInvitation);
-  const [team] = await tx.select().from(teams).where(eq(teams.id, teamIdQuery)).for('update');
+  const [team] = await tx
+    .select()
+    .from(teams)
+    .where(eq(teams.id, teamIdQuery))
+    .for('no key update');
   const [invitation] = await tx.select().from(teamInvitations).where(isReceivedInvitation);
   if (!team || !invitation) throw createNotFoundError('Invitation');
   return { invitation, team: { ...team, members: await listMembers(tx, team.id) } };

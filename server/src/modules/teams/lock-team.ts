@@ -9,7 +9,8 @@ const getLockQueries = memoizeByKey((tx: Database) => {
   const selectTeam = () => selectTeamOfMember(tx, sql.placeholder('userId'));
   return {
     share: selectTeam().for('share').prepare('lock_team_shared'),
-    update: selectTeam().for('update').prepare('lock_team'),
+    // `for update` would also block the foreign key check of a payment, and deadlock with it.
+    update: selectTeam().for('no key update').prepare('lock_team'),
     members: listMembers(tx, sql.placeholder('teamId')).prepare('list_team_members'),
   };
 });
