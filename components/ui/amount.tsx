@@ -10,9 +10,9 @@ export function Amount({
 }: TextProps & { amountMxn: number }) {
   return (
     <Text variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit {...props}>
-      {formatMoney(amountMxn)}
+      {`${formatMoney(amountMxn)} `}
       <Text variant="caption" color={color ?? 'textSecondary'}>
-        {' MXN'}
+        MXN
       </Text>
     </Text>
   );

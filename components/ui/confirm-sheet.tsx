@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/constants/theme';
 import { getErrorMessage } from '@/utils/error-message';
 import { Banner } from './banner';
 import { Button } from './button';
@@ -32,7 +34,7 @@ export function ConfirmSheet({
   const { t } = useTranslation();
   return (
     <Sheet {...sheet}>
-      <Text variant="input" color="neutral">
+      <Text variant="input" color="neutral" style={styles.message}>
         {message}
       </Text>
       {children}
@@ -47,3 +49,5 @@ export function ConfirmSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginBottom: spacing.xs } });

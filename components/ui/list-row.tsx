@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type BadgeColor, type ColorName, colors, radii, spacing } from '@/constants/theme';
+import { useIsCompactWidth } from '@/hooks/use-is-compact-width';
 import { Icon, type IconName } from './icon';
 import { IconBadge } from './icon-badge';
 import { Column } from './stack';
@@ -34,6 +35,9 @@ export function ListRow({
   isSelected,
 }: ListRowProps) {
   const isRadio = isSelected !== undefined;
+  // A narrow row has no room for a badge, a title and a value on one line.
+  const isValueStacked = useIsCompactWidth() && icon !== undefined && !subtitle;
+  const detail = isValueStacked ? value : subtitle;
   const content = (
     <>
       {icon && <IconBadge icon={icon} color={badgeColor} />}
@@ -41,13 +45,13 @@ export function ListRow({
         <Text variant="input" color={titleColor} weight={isSelected ? 'semibold' : undefined}>
           {title}
         </Text>
-        {subtitle ? (
+        {detail ? (
           <Text variant="caption" color="textSecondary">
-            {subtitle}
+            {detail}
           </Text>
         ) : null}
       </Column>
-      {value ? (
+      {value && !isValueStacked ? (
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

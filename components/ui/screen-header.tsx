@@ -60,6 +60,7 @@ export function TabHeader({ title, children }: HeaderProps) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 60, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  side: { flexGrow: 1, minWidth: sizes.touchTarget },
+  // Equal bases keep the title centred when only one side has a control.
+  side: { flexGrow: 1, flexBasis: sizes.touchTarget },
   title: { flexShrink: 1 },
 });
