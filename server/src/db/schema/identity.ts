@@ -27,6 +27,7 @@ export const kycSubmissions = pgTable(
   },
   (table) => [
     index().on(table.userId, table.submittedAt),
+    index().on(table.submittedAt, table.id),
     index().on(table.state, table.submittedAt, table.id),
     uniqueIndex('kyc_submissions_approved_curp_unique')
       .on(table.curp)

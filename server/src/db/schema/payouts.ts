@@ -95,7 +95,7 @@ export const payoutAttempts = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.payoutId, table.batchId] }),
-    index().on(table.batchId),
+    index().on(table.batchId, table.state),
     // A payout cannot be sent again while a transfer is pending or has succeeded.
     uniqueIndex('payout_attempts_unfailed_unique')
       .on(table.payoutId)
