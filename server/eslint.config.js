@@ -45,7 +45,12 @@ export default defineConfig(
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': [
         'error',
-        { zones: [{ target: './src', from: ['./dev', './test', './bench'] }, ...moduleZones] },
+        {
+          zones: [
+            { target: './src', from: ['./dev', './test', './bench', './drill'] },
+            ...moduleZones,
+          ],
+        },
       ],
     },
   },

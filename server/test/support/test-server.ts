@@ -21,8 +21,8 @@ import { startTestInbox } from './test-inbox.ts';
 export const TEST_START_TIME = new Date('2027-01-11T14:41:00Z');
 
 /** The real app on its own database, with a movable clock. Jobs run only when a test asks. */
-export async function startTestServer(options?: AppOptions) {
-  const databaseUrl = await createTestDatabase();
+export async function startTestServer(options: AppOptions & { databaseUrl?: string } = {}) {
+  const databaseUrl = options.databaseUrl ?? (await createTestDatabase());
   await migrateDatabase(databaseUrl);
   const inbox = await startTestInbox();
   const httpServer = createServer();
