@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { publishEvents } from '../../realtime/publish-events.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
-import { invalidateCatalog } from './catalog-cache.ts';
+import { invalidateProduct } from './catalog-cache.ts';
 
 interface ProductChange {
   operator: Pick<Operator, 'id'>;
@@ -35,7 +35,7 @@ export async function commitProductChange<Result>(
     return writeResult;
   });
   // The NOTIFY arrives asynchronously, and the operator's next request must see this write.
-  invalidateCatalog(dependencies);
+  invalidateProduct(dependencies, productId);
   return result;
 }
 
