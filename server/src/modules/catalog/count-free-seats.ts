@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, exists, inArray, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { getOnlyRow, memoizeByKey } from '../../db/query-helpers.ts';
 import { closedSlots, type Product } from '../../db/schema/catalog.ts';
@@ -24,49 +24,53 @@ export function subtractHeldSeats(slotCapacity: number | null, heldSeatCount: nu
   return slotCapacity === null ? null : Math.max(0, slotCapacity - heldSeatCount);
 }
 
-async function countHeldSeats(tx: Database, { product, date, slot, excludedSaleId }: SeatRequest) {
-  const rows = await tx
-    .select({ seatCount: heldSeatCountSql })
-    .from(sales)
-    .where(
-      and(
-        eq(sales.productId, product.id),
-        eq(sales.date, date),
-        eq(sales.slot, slot),
-        holdsSeatsSql,
-        excludedSaleId ? ne(sales.id, excludedSaleId) : undefined,
-      ),
-    );
-  return getOnlyRow(rows).seatCount;
-}
+const DEPARTURE_PLACEHOLDERS = {
+  productId: sql.placeholder('productId'),
+  date: sql.placeholder('date'),
+  slot: sql.placeholder('slot'),
+};
 
-const getClosureQuery = memoizeByKey((tx: Database) =>
-  tx
-    .select({ slot: closedSlots.slot })
-    .from(closedSlots)
-    .where(
-      matchClosedSlot({
-        productId: sql.placeholder('productId'),
-        date: sql.placeholder('date'),
-        slot: sql.placeholder('slot'),
-      }),
-    )
-    .prepare('find_closed_slot'),
-);
+const getOccupancyQueries = memoizeByKey((tx: Database) => {
+  const selectClosure = () =>
+    tx
+      .select({ slot: closedSlots.slot })
+      .from(closedSlots)
+      .where(matchClosedSlot(DEPARTURE_PLACEHOLDERS));
+  return {
+    closure: selectClosure().prepare('find_closed_slot'),
+    // One round trip, because every other sale of the slot is waiting for its lock.
+    occupancy: tx
+      .select({ isClosed: exists(selectClosure()).mapWith(Boolean), seatCount: heldSeatCountSql })
+      .from(sales)
+      .where(
+        and(
+          eq(sales.productId, DEPARTURE_PLACEHOLDERS.productId),
+          eq(sales.date, DEPARTURE_PLACEHOLDERS.date),
+          eq(sales.slot, DEPARTURE_PLACEHOLDERS.slot),
+          holdsSeatsSql,
+          sql`${sales.id} is distinct from ${sql.placeholder('excludedSaleId')}`,
+        ),
+      )
+      .prepare('read_slot_occupancy'),
+  };
+});
 
 /** Locks the slot, so that the result stays true until `tx` ends. */
 export async function countFreeSeats(tx: Database, request: SeatRequest) {
-  const { product, date, slot } = request;
+  const { product, date, slot, excludedSaleId = null } = request;
   const departure = { productId: product.id, date, slot };
-  const isUnlimited = product.slotCapacity === null;
-  await (isUnlimited ? lockSlotShared : lockSlot)(tx, departure);
+  const queries = getOccupancyQueries(tx);
+  if (product.slotCapacity === null) {
+    await lockSlotShared(tx, departure);
+    const closures = await queries.closure.execute(departure);
+    return { isClosed: closures.length > 0, remainingSeatCount: null };
+  }
 
-  const closures = await getClosureQuery(tx).execute(departure);
-  const heldSeatCount = isUnlimited ? 0 : await countHeldSeats(tx, request);
-  return {
-    isClosed: closures.length > 0,
-    remainingSeatCount: subtractHeldSeats(product.slotCapacity, heldSeatCount),
-  };
+  await lockSlot(tx, departure);
+  const { isClosed, seatCount } = getOnlyRow(
+    await queries.occupancy.execute({ ...departure, excludedSaleId }),
+  );
+  return { isClosed, remainingSeatCount: subtractHeldSeats(product.slotCapacity, seatCount) };
 }
 
 /** Checks the capacity and closures only, not the schedule. Locks the slot until `tx` ends. */

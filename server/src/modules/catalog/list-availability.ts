@@ -1,14 +1,9 @@
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, gte } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
-import { closedSlots, type Product } from '../../db/schema/catalog.ts';
+import { closedSlots, type Product, products } from '../../db/schema/catalog.ts';
 import { sales } from '../../db/schema/sales.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import {
-  type Departure,
-  hasSeatsFor,
-  listBookableDates,
-  listScheduledDepartures,
-} from '../../domain/availability.ts';
+import { listBookableDates, listScheduledDepartures } from '../../domain/availability.ts';
 import { getCatalog } from './catalog-cache.ts';
 import { heldSeatCountSql, holdsSeatsSql, subtractHeldSeats } from './count-free-seats.ts';
 import { getActiveProduct } from './get-product.ts';
@@ -32,29 +27,23 @@ function matchScope(table: typeof sales | typeof closedSlots, scope: OccupancySc
 function countHeldSeatsByDeparture(db: Database, scope: OccupancyScope) {
   const departureColumns = { productId: sales.productId, date: sales.date, slot: sales.slot };
   return db
-    .select({ ...departureColumns, seatCount: heldSeatCountSql })
+    .select({ ...departureColumns, seatCount: heldSeatCountSql.as('seat_count') })
     .from(sales)
     .where(and(matchScope(sales, scope), holdsSeatsSql))
     .groupBy(...Object.values(departureColumns));
 }
 
-/** Reads the closures and the held seats in `scope`, to answer for any of its departures. */
-async function loadOccupancy(db: Database, scope: OccupancyScope, products: Product[]) {
-  const hasCapacity = products.some((product) => product.slotCapacity !== null);
-  const [closures, heldSeats] = await Promise.all([
-    db.select().from(closedSlots).where(matchScope(closedSlots, scope)),
-    hasCapacity ? countHeldSeatsByDeparture(db, scope) : [],
-  ]);
-  const closedKeys = new Set(closures.map(toDepartureKey));
-  const heldSeatCounts = new Map(heldSeats.map((row) => [toDepartureKey(row), row.seatCount]));
+function selectClosures(db: Database, scope: OccupancyScope) {
+  return db.select().from(closedSlots).where(matchScope(closedSlots, scope));
+}
 
-  return (product: Product, { date, slot }: Departure) => {
-    const key = toDepartureKey({ productId: product.id, date, slot });
-    return {
-      isClosed: closedKeys.has(key),
-      remainingSeatCount: subtractHeldSeats(product.slotCapacity, heldSeatCounts.get(key) ?? 0),
-    };
-  };
+function selectFullDepartures(db: Database, scope: OccupancyScope) {
+  const heldSeats = countHeldSeatsByDeparture(db, scope).as('held_seats');
+  return db
+    .select({ productId: heldSeats.productId, date: heldSeats.date, slot: heldSeats.slot })
+    .from(heldSeats)
+    .innerJoin(products, eq(products.id, heldSeats.productId))
+    .where(gte(heldSeats.seatCount, products.slotCapacity));
 }
 
 /**
@@ -72,25 +61,41 @@ export async function listAvailability(
   const [from, to] = [dates[0], dates.at(-1)];
   if (!from || !to) return [];
 
-  const getOccupancy = await loadOccupancy(dependencies.db, { productId, from, to }, [product]);
-  return listScheduledDepartures(product, dates, now).flatMap((departure) => {
-    const { isClosed, remainingSeatCount } = getOccupancy(product, departure);
-    return isClosed ? [] : { ...departure, remainingSeatCount };
+  const scope = { productId, from, to };
+  const [closures, heldSeats] = await Promise.all([
+    selectClosures(dependencies.db, scope),
+    product.slotCapacity === null ? [] : countHeldSeatsByDeparture(dependencies.db, scope),
+  ]);
+  const closedKeys = new Set(closures.map(toDepartureKey));
+  const heldSeatCounts = new Map(heldSeats.map((row) => [toDepartureKey(row), row.seatCount]));
+  return listScheduledDepartures(product, dates, now).flatMap(({ date, slot }) => {
+    const key = toDepartureKey({ productId: product.id, date, slot });
+    if (closedKeys.has(key)) return [];
+    const heldSeatCount = heldSeatCounts.get(key) ?? 0;
+    return {
+      date,
+      slot,
+      remainingSeatCount: subtractHeldSeats(product.slotCapacity, heldSeatCount),
+    };
   });
 }
 
 /** The active products that have at least one free seat on `date`. */
 export async function listAvailableProductIds(dependencies: Dependencies, date: string) {
-  const products = [...(await getCatalog(dependencies)).activeProductsById.values()];
-  const now = dependencies.clock.getTime();
+  const { db, clock } = dependencies;
   const range = { from: date, to: date };
+  const [{ activeProductsById }, closures, fullDepartures] = await Promise.all([
+    getCatalog(dependencies),
+    selectClosures(db, range),
+    selectFullDepartures(db, range),
+  ]);
+  const unavailableKeys = new Set([...closures, ...fullDepartures].map(toDepartureKey));
+  const now = clock.getTime();
   const dates = listBookableDates(range, now);
-  const getOccupancy = await loadOccupancy(dependencies.db, range, products);
 
   const hasFreeSeat = (product: Product) =>
-    listScheduledDepartures(product, dates, now).some((departure) => {
-      const { isClosed, remainingSeatCount } = getOccupancy(product, departure);
-      return !isClosed && hasSeatsFor(remainingSeatCount, 1);
-    });
-  return products.filter(hasFreeSeat).map(({ id }) => id);
+    listScheduledDepartures(product, dates, now).some(
+      ({ slot }) => !unavailableKeys.has(toDepartureKey({ productId: product.id, date, slot })),
+    );
+  return [...activeProductsById.values()].filter(hasFreeSeat).map(({ id }) => id);
 }

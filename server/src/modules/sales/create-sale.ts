@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { isConstraintViolation, memoizeByKey } from '../../db/query-helpers.ts';
 import { runPreparedTransaction } from '../../db/run-prepared-transaction.ts';
@@ -24,9 +24,21 @@ interface SaleRequest {
   locale: Locale;
 }
 
+// The product's long texts are left out: a sale does not use them, and they are costly to decode.
+const {
+  description,
+  inclusions,
+  exclusions,
+  whatToBring,
+  sellingTips,
+  instructions,
+  cancellationPolicy,
+  ...productColumns
+} = getTableColumns(products);
+
 const getProductQuery = memoizeByKey((db: Database) =>
   db
-    .select({ product: products, photo: productPhotos })
+    .select({ product: productColumns, photo: productPhotos })
     .from(products)
     .leftJoin(
       productPhotos,

@@ -5,8 +5,9 @@ import { getOnlyRow, memoizeByKey } from '../../db/query-helpers.ts';
 import type { User } from '../../db/schema/accounts.ts';
 import type { Product } from '../../db/schema/catalog.ts';
 import { type Sale, saleEvents, sales } from '../../db/schema/sales.ts';
+import type { Schedule } from '../../domain/availability.ts';
 import { DAY_MS, toInstant } from '../../domain/calendar.ts';
-import { calculateCommission, calculateTotal } from '../../domain/commission.ts';
+import { calculateCommission, calculateTotal, type Pricing } from '../../domain/commission.ts';
 import { type Share, splitCommission } from '../../domain/split.ts';
 import { createConflictError } from '../../errors.ts';
 import { generateToken } from '../../tokens.ts';
@@ -27,7 +28,7 @@ const LINK_LIFETIME_MS = DAY_MS;
 
 interface SaleDraft {
   seller: User;
-  product: Product;
+  product: Pricing & Schedule & Pick<Product, 'id' | 'slotCapacity' | 'tags'>;
   input: NewSale;
   idempotencyKey: string;
   requestHash: string;
