@@ -1,14 +1,23 @@
 import ical from 'ical-generator';
 import QRCode from 'qrcode';
+import sharp from 'sharp';
 import { addMilliseconds, MINUTE_MS, toInstant } from '../../domain/calendar.ts';
 import type { BookingDescription } from './describe-booking.ts';
 import type { Booking } from './read-booking.ts';
 
 const DEFAULT_DURATION_MINUTES = 120;
+const QR_WIDTH_PIXELS = 492;
 
 /** An opaque PNG with a white margin, so that it also scans in a mail app's dark mode. */
-export function renderVoucherQr(qrPayload: string): Promise<Buffer> {
-  return QRCode.toBuffer(qrPayload, { errorCorrectionLevel: 'Q', margin: 4, scale: 12 });
+export async function renderVoucherQr(qrPayload: string): Promise<Buffer> {
+  // sharp rasterizes on a worker thread; qrcode's own PNG encoder blocks the event loop.
+  const svg = await QRCode.toString(qrPayload, {
+    type: 'svg',
+    errorCorrectionLevel: 'Q',
+    margin: 4,
+    width: QR_WIDTH_PIXELS,
+  });
+  return sharp(Buffer.from(svg)).removeAlpha().toColourspace('b-w').png().toBuffer();
 }
 
 export function buildCalendarFile(
