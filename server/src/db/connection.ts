@@ -10,6 +10,12 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 /** Several times the slowest statement, the payout run of 10,000 partners. */
 const STATEMENT_TIMEOUT_MS = 60_000;
 
+/**
+ * The queries are short and read from memory or SSD. For them, starting parallel workers or the JIT
+ * compiler costs more than it saves, and the default page cost, made for disks, avoids indexes.
+ */
+const PLANNER_OPTIONS = '-c max_parallel_workers_per_gather=0 -c jit=off -c random_page_cost=1.1';
+
 /** TCP keep-alive detects a peer that disappeared while the connection was idle. */
 export const CONNECTION_OPTIONS: pg.ClientConfig = {
   connectionTimeoutMillis: 10_000,
@@ -22,6 +28,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger) {
   const pool = new pg.Pool({
     ...CONNECTION_OPTIONS,
     connectionString: databaseUrl,
+    options: PLANNER_OPTIONS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     // Frees the locks of a server process that froze or lost its network.
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,

@@ -1,4 +1,4 @@
-import { and, eq, gte, or, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { users } from '../../db/schema/accounts.ts';
 import { leads } from '../../db/schema/leads.ts';
@@ -23,6 +23,25 @@ export async function listAssignees(
   const windowStart = addMilliseconds(clock.getTime(), -STATISTICS_WINDOW_DAYS * DAY_MS);
   const isRecent = gte(leads.assignedAt, windowStart);
   const openCount = countWhere(isOpen);
+  // The statistics are costly, so they are computed only for the partners of the page.
+  const page = db
+    .select({ id: users.id })
+    .from(users)
+    .leftJoin(leads, and(eq(leads.assignedTo, users.id), isOpen))
+    .where(
+      and(
+        isActivePartner,
+        eq(users.kycState, 'approved'),
+        partnerType && eq(users.partnerType, partnerType),
+        zone ? eq(users.zone, zone) : undefined,
+      ),
+    )
+    .groupBy(users.id)
+    .having(
+      cursor ? sql`(${openCount}, ${users.id}) > ${decodeCursor(cursor, cursorSchema)}` : undefined,
+    )
+    .orderBy(openCount, users.id)
+    .limit(limit + 1);
   const rows = await db
     .select({
       id: users.id,
@@ -39,20 +58,9 @@ export async function listAssignees(
     })
     .from(users)
     .leftJoin(leads, and(eq(leads.assignedTo, users.id), or(isOpen, isRecent)))
-    .where(
-      and(
-        isActivePartner,
-        eq(users.kycState, 'approved'),
-        partnerType && eq(users.partnerType, partnerType),
-        zone ? eq(users.zone, zone) : undefined,
-      ),
-    )
+    .where(inArray(users.id, page))
     .groupBy(users.id)
-    .having(
-      cursor ? sql`(${openCount}, ${users.id}) > ${decodeCursor(cursor, cursorSchema)}` : undefined,
-    )
-    .orderBy(openCount, users.id)
-    .limit(limit + 1);
+    .orderBy(openCount, users.id);
 
   const assignees = rows.map((row) => ({
     ...row,

@@ -1,4 +1,4 @@
-import { and, eq, exists, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { commissionShares } from '../../db/schema/payouts.ts';
 import { sales } from '../../db/schema/sales.ts';
@@ -35,7 +35,9 @@ export async function buildScopeFilter(
     .from(commissionShares)
     .where(and(eq(commissionShares.saleId, sales.id), eq(commissionShares.userId, readerId)));
   return {
-    condition: and(isTeamSale, exists(ownShare)),
+    // `exists` would become a join over all of the member's shares. A scalar subquery is evaluated
+    // per sale in the list's order, and stops when the page is full.
+    condition: and(isTeamSale, isNotNull(ownShare)),
     searchText: sql`(case when ${isOwnSale} then ${sales.searchText} else lower(${sales.code}) end)`,
   };
 }
