@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SheetHost } from '@/components/ui/sheet-host';
 import { ToastHost } from '@/components/ui/toast-host';
 import { colors } from '@/constants/theme';
 import { type Services, ServicesContext } from '@/services/services';
@@ -36,7 +36,7 @@ export function AppProviders({ services, children }: { services: Services; child
                   documentTitle={DOCUMENT_TITLE}
                   onStateChange={refetchIfDisconnected}
                 >
-                  <PortalProvider>{children}</PortalProvider>
+                  <SheetHost>{children}</SheetHost>
                 </NavigationContainer>
                 <ToastHost />
               </KeyboardProvider>

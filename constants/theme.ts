@@ -89,6 +89,8 @@ export const sizes = {
   button: 52,
   input: 50,
   touchTarget: 44,
+  /** Room between the focused input and the keyboard, for the input's error message. */
+  fieldClearance: 48,
   tabBar: 64,
   productRow: 104,
   featuredCardWidth: 164,

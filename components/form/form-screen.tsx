@@ -5,11 +5,8 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { Screen, screenContentStyle, ScreenFooter } from '@/components/ui/screen';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useBarOffset } from '@/hooks/use-bottom-inset';
-
-/** Room under the focused input for its error message. */
-const FIELD_CLEARANCE = 48;
 
 interface FormScreenProps {
   header: ReactNode;
@@ -29,7 +26,7 @@ export function FormScreen({ header, footer, children, scrollRef }: FormScreenPr
       {header}
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={footerHeight - hiddenPadding + FIELD_CLEARANCE}
+        bottomOffset={footerHeight - hiddenPadding + sizes.fieldClearance}
         contentContainerStyle={[screenContentStyle, { paddingBottom: spacing.xxl }]}
         keyboardShouldPersistTaps="handled"
       >

@@ -5,7 +5,8 @@ import { DURATION_RANGES } from '@domain/catalog-filter';
 import { TRAVELLER_TAGS } from '@domain/product';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
-import { Sheet } from '@/components/ui/sheet';
+import { SheetBody } from '@/components/ui/sheet-body';
+import { SheetFrame } from '@/components/ui/sheet-frame';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
@@ -25,6 +26,7 @@ import { useMatchingProducts } from './use-matching-products';
 interface FilterFormProps {
   state: SearchState;
   onApply: (filters: ProductFilters) => void;
+  onClose: () => void;
 }
 
 interface FilterSectionProps {
@@ -51,15 +53,35 @@ function FilterSection({ title, detail, children }: FilterSectionProps) {
   );
 }
 
-function FilterForm({ state, onApply }: FilterFormProps) {
+function FilterForm({ state, onApply, onClose }: FilterFormProps) {
   const { t } = useTranslation();
   const [filters, setFilters] = useState(state.filters);
   const { products, areSeatsUnknown } = useMatchingProducts({ ...state, filters });
   const updateFilters = (changes: Partial<ProductFilters>) =>
     setFilters({ ...filters, ...changes });
 
+  const footer = (
+    <Row gap="xl" style={styles.actions}>
+      <Button
+        variant="text"
+        label={t('catalog.filters.reset')}
+        isDisabled={countFilters(filters) === 0}
+        onPress={() => setFilters(NO_FILTERS)}
+      />
+      <Button
+        label={
+          products.length > 0
+            ? t('catalog.filters.show', { count: products.length })
+            : t('catalog.filters.showNone')
+        }
+        onPress={() => onApply(filters)}
+        style={styles.applyButton}
+      />
+    </Row>
+  );
+
   return (
-    <>
+    <SheetBody title={t('catalog.filters.title')} onClose={onClose} footer={footer}>
       {/* The keyboard covers the apply button, so the count also shows beside the price fields. */}
       <FilterSection
         title={t('catalog.filters.price')}
@@ -102,37 +124,16 @@ function FilterForm({ state, onApply }: FilterFormProps) {
           ))}
         </ChipGroup>
       </FilterSection>
-      <Row gap="xl" style={styles.actions}>
-        <Button
-          variant="text"
-          label={t('catalog.filters.reset')}
-          isDisabled={countFilters(filters) === 0}
-          onPress={() => setFilters(NO_FILTERS)}
-        />
-        <Button
-          label={
-            products.length > 0
-              ? t('catalog.filters.show', { count: products.length })
-              : t('catalog.filters.showNone')
-          }
-          onPress={() => onApply(filters)}
-          style={styles.applyButton}
-        />
-      </Row>
-    </>
+    </SheetBody>
   );
 }
 
-export function FilterSheet({
-  isOpen,
-  onClose,
-  ...form
-}: FilterFormProps & { isOpen: boolean; onClose: () => void }) {
-  const { t } = useTranslation();
+export function FilterSheet({ isOpen, ...form }: FilterFormProps & { isOpen: boolean }) {
+  if (!isOpen) return null;
   return (
-    <Sheet isOpen={isOpen} title={t('catalog.filters.title')} onClose={onClose}>
+    <SheetFrame onClose={form.onClose}>
       <FilterForm {...form} />
-    </Sheet>
+    </SheetFrame>
   );
 }
 
