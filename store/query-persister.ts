@@ -12,8 +12,15 @@ const MAX_QUERY_AGE_MS = 60 * DAY_MS;
 type StoredIndex = PersistedClient & { chunkKeysByHash: Record<string, string[]> };
 
 function splitIntoChunks(queryHash: string, data: unknown): [key: string, chunk: string][] {
-  // The `u` flag keeps a surrogate pair in one chunk; half of one would not survive storage.
-  const chunks = JSON.stringify(data).match(new RegExp(`[^]{1,${CHUNK_LENGTH}}`, 'gu')) ?? [];
+  const json = JSON.stringify(data);
+  const chunks: string[] = [];
+  for (let start = 0; start < json.length;) {
+    // Half of a surrogate pair would not survive storage, so a pair stays in one chunk.
+    const endsInsidePair = (json.codePointAt(start + CHUNK_LENGTH - 1) ?? 0) > 0xffff;
+    const end = start + CHUNK_LENGTH + (endsInsidePair ? 1 : 0);
+    chunks.push(json.slice(start, end));
+    start = end;
+  }
   return chunks.map((chunk, index) => [`${KEY_PREFIX}${queryHash}:${index}`, chunk]);
 }
 

@@ -14,8 +14,9 @@ export async function startStore(services: Services): Promise<() => void> {
   setCrashReporter(services.crashReporter);
   onlineManager.setEventListener(services.subscribeToConnectivity);
   focusManager.setEventListener((setFocused) => {
+    // iOS reports `inactive` under a system prompt or Control Center, while the socket still works.
     const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
+      setFocused(state !== 'background'),
     );
     return () => subscription.remove();
   });

@@ -32,6 +32,8 @@ function getRank(code: CountryCode): number {
 
 /** Matches a name in either language, the ISO code or the calling code. Frequent countries come first. */
 export function searchCountries(query: string, locale: Locale): Country[] {
+  // Hermes creates a native collator for each `localeCompare` call.
+  const collator = new Intl.Collator(locale);
   const terms = splitSearchTerms(query);
   return getCountries()
     .flatMap((code) => {
@@ -46,7 +48,7 @@ export function searchCountries(query: string, locale: Locale): Country[] {
     })
     .sort(
       (left, right) =>
-        getRank(left.code) - getRank(right.code) || left.name.localeCompare(right.name),
+        getRank(left.code) - getRank(right.code) || collator.compare(left.name, right.name),
     );
 }
 

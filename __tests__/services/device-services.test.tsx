@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { recordError } from '@react-native-firebase/crashlytics';
 import Mapbox from '@rnmapbox/maps';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState, Share } from 'react-native';
 import { crashlyticsReporter } from '@/services/device/crashlytics-reporter';
 import { createKeylessServices } from '@/services/device/keyless-services';
 import { createMapboxView } from '@/services/device/mapbox-view';
@@ -18,7 +18,7 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@rnmapbox/maps', () => ({
   __esModule: true,
-  default: { setAccessToken: jest.fn(async () => null) },
+  default: { setAccessToken: jest.fn(async () => null), setTelemetryEnabled: jest.fn() },
   MapView: 'MapView',
   Camera: 'Camera',
   ShapeSource: 'ShapeSource',
@@ -68,6 +68,13 @@ describe('connectivity', () => {
     NetInfo.addEventListener.mock.calls[0][0](state);
     expect(listener).toHaveBeenCalledWith(expected);
   });
+
+  it('probes again when the app returns to the foreground', () => {
+    createServices().subscribeToConnectivity(jest.fn());
+    const [, changeAppState] = AppState.addEventListener.mock.lastCall;
+    changeAppState('active');
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('sharing and uploads', () => {
@@ -92,6 +99,11 @@ describe('the crash reporter', () => {
 });
 
 describe('the map', () => {
+  it("turns Mapbox's telemetry off", async () => {
+    createMapboxView('pk.token');
+    await waitFor(() => expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false));
+  });
+
   function renderMap(accessToken) {
     const MapView = createMapboxView(accessToken);
     const onError = jest.fn();

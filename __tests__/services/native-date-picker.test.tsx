@@ -54,6 +54,18 @@ describe('the native date picker', () => {
     expect(picker.onSelect).toHaveBeenCalledWith('17:05');
   });
 
+  it('reaches a year decades back without paging through months', async () => {
+    const { pickerProps } = await openPicker({
+      mode: 'date',
+      value: '1990-01-01',
+      minDate: '1920-01-01',
+      maxDate: '2009-01-15',
+    });
+    expect(pickerProps).toMatchObject(
+      Platform.select({ android: { startOnYearSelection: true }, ios: { display: 'spinner' } }),
+    );
+  });
+
   it('closes without a selection when it is dismissed', async () => {
     const picker = await openPicker({ mode: 'date', value: '2027-01-15' });
     await picker.dismiss();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
@@ -74,7 +74,6 @@ export function CodeEntry({ verifyCode, resendCode }: CodeEntryProps) {
         maxLength={100}
         keyboardType="number-pad"
         textContentType="oneTimeCode"
-        autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
         rootStyle={styles.cells}
         textInputStyle={styles.hiddenInput}
         renderCell={({ index, symbol, isFocused }) => (
@@ -90,7 +89,9 @@ export function CodeEntry({ verifyCode, resendCode }: CodeEntryProps) {
         )}
       />
       <FieldError error={error ? getErrorMessage(error) : undefined} />
-      {isVerifying && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
+      {isVerifying && (
+        <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />
+      )}
       {!!error && code.length === CODE_LENGTH && (
         <Button label={t('common.retry')} onPress={() => submitCode(code)} />
       )}

@@ -14,8 +14,9 @@ export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps) {
     <ListRow
       {...row}
       accessory={
+        // Switch does not translate `aria-label` on a phone.
         <Switch
-          aria-label={row.title}
+          accessibilityLabel={row.title}
           value={isOn}
           onValueChange={onChange}
           trackColor={TRACK_COLORS}

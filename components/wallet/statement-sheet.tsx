@@ -35,7 +35,10 @@ function MonthList({ firstEarnedOn, today, onClose }: Omit<StatementSheetProps, 
             subtitle={today.startsWith(month) ? t('wallet.statement.inProgress') : undefined}
             accessory={
               isPending && month === selectedMonth ? (
-                <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />
+                <ActivityIndicator
+                  color={colors.primary}
+                  accessibilityLabel={t('common.loading')}
+                />
               ) : (
                 <Icon name="download-outline" color="primary" />
               )

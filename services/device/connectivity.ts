@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import type { Services } from '../services';
 
 export function createConnectivitySubscriber(apiUrl: string): Services['subscribeToConnectivity'] {
@@ -8,9 +9,18 @@ export function createConnectivitySubscriber(apiUrl: string): Services['subscrib
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityTest: async (response) => response.ok,
   });
-  // Reachability is null until the first probe ends, which does not mean offline.
-  return (listener) =>
-    NetInfo.addEventListener((state) =>
+  return (listener) => {
+    // Reachability is null until the first probe ends, which does not mean offline.
+    const unsubscribe = NetInfo.addEventListener((state) =>
       listener(state.isConnected !== false && state.isInternetReachable !== false),
     );
+    // In the background iOS sends no network events, and a probe that is suspended fails.
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void NetInfo.refresh();
+    });
+    return () => {
+      unsubscribe();
+      subscription.remove();
+    };
+  };
 }

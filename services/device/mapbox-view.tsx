@@ -41,6 +41,7 @@ function MapWithoutToken({ onError }: MapViewProps) {
 /** Mapbox crashes on Android without an access token, so the map then reports an error instead. */
 export function createMapboxView(accessToken: string | undefined) {
   if (!accessToken) return MapWithoutToken;
-  void Mapbox.setAccessToken(accessToken);
+  // On Android the telemetry setting creates a map, so it must follow the token.
+  void Mapbox.setAccessToken(accessToken).then(() => Mapbox.setTelemetryEnabled(false));
   return MapboxView;
 }

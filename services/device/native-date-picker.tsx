@@ -21,16 +21,23 @@ function getPickerOptions({ mode, value, minDate, maxDate }: DatePickerProps) {
   };
 }
 
+/** A range such as that of birth dates, which a calendar would cross one month at a time. */
+function spansYears({ minDate, maxDate }: DatePickerProps): boolean {
+  return !!minDate && !!maxDate && dayjs(maxDate).diff(minDate, 'year') > 1;
+}
+
 function AndroidDatePicker(props: DatePickerProps) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       ...getPickerOptions(props),
       is24Hour: true,
+      startOnYearSelection: spansYears(props),
       onValueChange: (_event, date) => {
         props.onSelect(dayjs(date).format(FORMATS[props.mode]));
         props.onClose();
       },
       onDismiss: props.onClose,
+      onError: props.onClose,
     }),
   );
   useEffect(() => openDialog(), []);
@@ -40,15 +47,16 @@ function AndroidDatePicker(props: DatePickerProps) {
 function IosDatePicker(props: DatePickerProps) {
   const { t, i18n } = useTranslation();
   const [value, setValue] = useState(props.value);
+  const isCalendar = props.mode === 'date' && !spansYears(props);
   const confirmValue = () => {
     props.onSelect(value);
     props.onClose();
   };
   return (
-    <Sheet isOpen title={props.title} onClose={props.onClose}>
+    <Sheet isOpen title={props.title} isContentDraggable={isCalendar} onClose={props.onClose}>
       <DateTimePicker
         {...getPickerOptions({ ...props, value })}
-        display={props.mode === 'date' ? 'inline' : 'spinner'}
+        display={isCalendar ? 'inline' : 'spinner'}
         locale={i18n.language}
         themeVariant="light"
         accentColor={colors.primary}

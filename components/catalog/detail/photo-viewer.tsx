@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,6 +26,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
   const { width, height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
+  const isFocused = useIsFocused();
   const size = usePhotoSize();
   const pagerRef = useRef<FlatList<ProductPhoto>>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
@@ -33,7 +35,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
 
   return (
     <View style={styles.viewer}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <PhotoPager
         ref={pagerRef}
         photos={photos}
