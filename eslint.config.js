@@ -60,6 +60,8 @@ module.exports = defineConfig([
       globals: { jest: 'readonly', beforeEach: 'readonly', afterEach: 'readonly' },
     },
   },
+  // A jest.mock factory is hoisted above the imports, so it must use require.
+  { files: ['__tests__/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   // Playwright's fixtures call a parameter named `use`, which is not React's hook.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);

@@ -1,7 +1,7 @@
 import type { Localized } from '../../domain/locale.ts';
+import { categoryNames } from '../product-categories.ts';
 
 const MAX_LISTED_SLOT_COUNT = 3;
-import { categoryNames } from '../product-categories.ts';
 
 const es = {
   create: 'Nuevo producto',
