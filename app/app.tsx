@@ -11,6 +11,7 @@ import type { Services } from '@/services/services';
 import { startStore } from '@/store/start-store';
 import { AppProviders } from './app-providers';
 import { RootNavigator } from './navigation/root-navigator';
+import { usePendingLink } from './navigation/use-pending-link';
 
 const FONTS = {
   IBMPlexSans_400Regular,
@@ -25,6 +26,8 @@ void SplashScreen.preventAutoHideAsync();
 export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [isStoreRestored, setStoreRestored] = useState(false);
+  // Above the error boundary, or a retry after a crash would open the launch link again.
+  const link = usePendingLink();
   // The first frame already shows the cached catalog, so the splash waits for the disk only.
   const isReady = isStoreRestored && (areFontsLoaded || fontError !== null);
 
@@ -41,7 +44,7 @@ export function App({ services }: { services: Services }) {
   return (
     <AppProviders services={services}>
       <StatusBar style="dark" />
-      <RootNavigator />
+      <RootNavigator link={link} />
     </AppProviders>
   );
 }

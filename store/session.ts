@@ -3,18 +3,19 @@ import type { Tokens, TokenStorage } from '@/services/services';
 import { ApiError } from './api/api-error';
 import { sendRequest } from './api/http';
 import { runOnFirstLaunch } from './device-settings';
-import { erasePartnerValues } from './partner-values';
+import { definePartnerValue, erasePartnerValues } from './partner-values';
 import { eraseQueries } from './query-client';
 
 interface SessionState {
   tokens: Tokens | null;
-  /** True when the partner signed in during this launch. */
-  isNewSession: boolean;
 }
 
 const REFRESH_ROUTE = 'POST /auth/refresh';
 
-export const useSessionStore = create<SessionState>(() => ({ tokens: null, isNewSession: false }));
+export const useSessionStore = create<SessionState>(() => ({ tokens: null }));
+
+/** True from a sign-in until the tabs first show, which may be after a restart during onboarding. */
+export const isNewSessionValue = definePartnerValue('isNewSession', false);
 
 let tokenStorage: TokenStorage | undefined;
 let pendingRefresh: Promise<void> | undefined;
@@ -29,7 +30,7 @@ export async function restoreSession(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
   // The iOS keychain outlives an uninstall, and the phone may have a new owner.
   await runOnFirstLaunch(storage.clear);
-  useSessionStore.setState({ tokens: await storage.read(), isNewSession: false });
+  useSessionStore.setState({ tokens: await storage.read() });
 }
 
 async function erasePartnerData(): Promise<void> {
@@ -39,13 +40,14 @@ async function erasePartnerData(): Promise<void> {
 export async function startSession(tokens: Tokens): Promise<void> {
   // A request of the previous partner may have finished after their sign-out.
   await erasePartnerData();
+  isNewSessionValue.set(true);
   await tokenStorage?.write(tokens);
-  useSessionStore.setState({ tokens, isNewSession: true });
+  useSessionStore.setState({ tokens });
 }
 
 /** Forgets the tokens and erases the partner's data, in memory and on disk. */
 export async function endSession(): Promise<void> {
-  useSessionStore.setState({ tokens: null, isNewSession: false });
+  useSessionStore.setState({ tokens: null });
   await tokenStorage?.clear();
   await erasePartnerData();
 }

@@ -36,6 +36,26 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// FlashList sets state in the frame after its first layout, which can fall between a test's awaits.
+jest.mock('@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks', () => {
+  const { act } = require('@testing-library/react-native');
+  const { useCallback } = require('react');
+  const hooks = jest.requireActual(
+    '@shopify/flash-list/dist/recyclerview/hooks/useUnmountAwareCallbacks',
+  );
+  return {
+    ...hooks,
+    useUnmountAwareAnimationFrame() {
+      const { requestAnimationFrame } = hooks.useUnmountAwareAnimationFrame();
+      const requestFrameInAct = useCallback(
+        (callback) => requestAnimationFrame((timestamp) => act(() => callback(timestamp))),
+        [requestAnimationFrame],
+      );
+      return { requestAnimationFrame: requestFrameInAct };
+    },
+  };
+});
+
 // The scroll view looks up its native node, and the backdrop follows a layout; Jest has neither.
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,

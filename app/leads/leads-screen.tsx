@@ -72,7 +72,8 @@ export function LeadsScreen() {
       )}
       <PagedList
         // A new list starts at its top instead of at the previous list's scroll offset.
-        key={`${filter}:${q}`}
+        key={filter}
+        searchText={q}
         // The counts choose the empty state, so a retry or pull reloads them too.
         query={{ ...query, refetch: refreshLeads }}
         renderItem={renderLead}

@@ -19,7 +19,7 @@ import { walletScreens } from '../wallet/screens';
 import type { RootParams, ScreenProps } from './routes';
 import { SessionEffects } from './session-effects';
 import { TabNavigator } from './tab-navigator';
-import { usePendingLink } from './use-pending-link';
+import type { usePendingLink } from './use-pending-link';
 
 type Screens = { [Name in keyof RootParams]?: ComponentType<ScreenProps<Name>> };
 
@@ -54,9 +54,8 @@ function useStage(): keyof typeof SCREENS_BY_STAGE {
   return me.name && me.partnerType ? 'ready' : 'onboarding';
 }
 
-export function RootNavigator() {
+export function RootNavigator({ link }: { link: ReturnType<typeof usePendingLink> }) {
   const stage = useStage();
-  const link = usePendingLink();
   return (
     <Stack.Navigator
       screenOptions={SCREEN_OPTIONS}

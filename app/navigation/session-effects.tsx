@@ -8,7 +8,7 @@ import { useServices } from '@/services/services';
 import { useMe, useSupport, useUpdateMe } from '@/store/api/account';
 import { queryClient } from '@/store/query-client';
 import { connectRealtime } from '@/store/realtime';
-import { useSessionStore } from '@/store/session';
+import { isNewSessionValue } from '@/store/session';
 import type { usePendingLink } from './use-pending-link';
 
 /** The server writes mail in the stored language, and product text in the requested one. */
@@ -40,7 +40,9 @@ export function SessionEffects({
   useEffect(() => connectRealtime(apiUrl), [apiUrl]);
 
   const openLandingScreen = useEffectEvent(() => {
-    if (useSessionStore.getState().isNewSession && kycState !== 'approved' && !pendingLink) {
+    if (!isNewSessionValue.get()) return;
+    isNewSessionValue.set(false);
+    if (kycState !== 'approved' && !pendingLink) {
       navigation.navigate('Identity', { isOnboarding: kycState === 'none' });
     }
   });

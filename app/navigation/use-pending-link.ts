@@ -16,10 +16,10 @@ export function parseLink(url: string | null): Target | null {
 export function usePendingLink() {
   const [pendingLink, setPendingLink] = useState<Target | null>(null);
   useEffect(() => {
-    void Linking.getInitialURL().then((url) => setPendingLink(parseLink(url)));
-    const subscription = Linking.addEventListener('url', ({ url }) =>
-      setPendingLink(parseLink(url)),
-    );
+    const receiveUrl = (url: string | null) =>
+      setPendingLink((currentLink) => parseLink(url) ?? currentLink);
+    void Linking.getInitialURL().then(receiveUrl);
+    const subscription = Linking.addEventListener('url', ({ url }) => receiveUrl(url));
     return () => subscription.remove();
   }, []);
   return { pendingLink, clearPendingLink: useCallback(() => setPendingLink(null), []) };

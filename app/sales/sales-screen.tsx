@@ -94,7 +94,7 @@ export function SalesScreen() {
           {SALE_STATES.map((value) => (
             <Chip
               key={value}
-              label={[t(`sales.state.${value}`), counts[value]].filter(Boolean).join(' ')}
+              label={[t(`sales.list.filter.${value}`), counts[value]].filter(Boolean).join(' ')}
               isSelected={value === state}
               onPress={() => setState(value)}
             />
@@ -103,6 +103,7 @@ export function SalesScreen() {
       </Column>
       <PagedList
         key={`${scope}:${state}`}
+        searchText={q}
         query={query}
         renderItem={renderSale}
         getHeading={getHeading}

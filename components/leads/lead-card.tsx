@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
@@ -15,7 +16,7 @@ import { hasFollowUpByToday, LEAD_STATE_TONES, LeadStatusPill } from './lead-sta
 import { useContactLead } from './use-contact-lead';
 import { useLeadFormat } from './use-lead-format';
 
-export function LeadCard({ lead }: { lead: Lead }) {
+export const LeadCard = memo(function LeadCard({ lead }: { lead: Lead }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
@@ -68,7 +69,7 @@ export function LeadCard({ lead }: { lead: Lead }) {
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.md },

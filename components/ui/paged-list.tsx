@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
@@ -27,6 +28,8 @@ interface PagedQuery<Item> extends PlaceholderQuery {
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
+  /** The search that `query` answers. A new one scrolls to the top and keeps the rows mounted. */
+  searchText?: string;
   /** Must keep its identity between renders, or every row renders again. */
   renderItem: (item: Item) => ReactElement;
   /** Neighbouring items with the same heading form a group. */
@@ -47,6 +50,7 @@ const NO_POSITION_ANCHOR = { disabled: true };
 /** A list with every state: loading, empty, error, offline, pull to refresh and paging. */
 export function PagedList<Item extends { id: string }>({
   query,
+  searchText,
   renderItem,
   getHeading,
   urgentHeadings,
@@ -58,6 +62,9 @@ export function PagedList<Item extends { id: string }>({
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
+  const listRef = useRef<FlashListRef<GroupedRow<Item>>>(null);
+  useScrollToTop(listRef);
+  useEffect(() => listRef.current?.scrollToTop(), [searchText]);
   const rows = useMemo(() => groupRows(query.data ?? [], getHeading), [query.data, getHeading]);
   const renderRow = useCallback(
     ({ item: row }: { item: GroupedRow<Item> }) =>
@@ -91,6 +98,7 @@ export function PagedList<Item extends { id: string }>({
   }
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row, index) => ('item' in row ? row.item.id : `heading-${index}`)}
@@ -110,7 +118,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponent={
         <>
           {query.isFetchingNextPage && (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
+            <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />
           )}
           {query.hasNextPage && !query.isFetchingNextPage && (
             <Button

@@ -1,4 +1,5 @@
-import type { ReactNode, Ref } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
 import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, spacing } from '@/constants/theme';
@@ -13,18 +14,20 @@ export function Screen({ children }: { children: ReactNode }) {
 interface ScreenScrollViewProps {
   children: ReactNode;
   onRefresh?: () => Promise<unknown>;
-  ref?: Ref<ScrollView>;
 }
 
 /** A screen's scrolling content, with the gutter and a gap between its children. */
-export function ScreenScrollView({ children, onRefresh, ref }: ScreenScrollViewProps) {
+export function ScreenScrollView({ children, onRefresh }: ScreenScrollViewProps) {
   const paddingBottom = useBottomInset();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <ScrollView
-      ref={ref}
+      ref={scrollRef}
       tabIndex={0}
       contentContainerStyle={[screenContentStyle, { paddingBottom }]}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       refreshControl={useRefreshControl(onRefresh)}
     >
       {children}
