@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/button';
@@ -26,6 +26,8 @@ interface ProductBrowserProps {
   onSelect: (product: Product) => void;
   /** Shown above the list while nothing narrows it. */
   highlights: ReactNode;
+  /** The products that `highlights` shows as cards. */
+  featuredProducts?: Product[];
   skeleton: ReactNode;
 }
 
@@ -36,7 +38,13 @@ const getProductId = (product: Product) => product.id;
 const refetchActiveQueries = () => queryClient.refetchQueries({ type: 'active' });
 
 /** The search controls and the product list, with its loading, empty, error and offline states. */
-export function ProductBrowser({ search, onSelect, highlights, skeleton }: ProductBrowserProps) {
+export function ProductBrowser({
+  search,
+  onSelect,
+  highlights,
+  featuredProducts,
+  skeleton,
+}: ProductBrowserProps) {
   const { t } = useTranslation();
   const catalogQuery = useCatalog();
   const paddingBottom = useBottomInset();
@@ -44,6 +52,14 @@ export function ProductBrowser({ search, onSelect, highlights, skeleton }: Produ
   const listRef = useRef<FlashListRef<Product>>(null);
   const [isSearching, setSearching] = useState(false);
   const { state, update, products, otherZoneCount, isFiltered } = search;
+
+  // In the recommended order the rows continue after the cards instead of repeating them.
+  const rows = useMemo(() => {
+    if (!featuredProducts || isFiltered || state.sort !== 'recommended') return products;
+    const featuredIds = new Set(featuredProducts.map(getProductId));
+    const otherProducts = products.filter(({ id }) => !featuredIds.has(id));
+    return otherProducts.length > 0 ? otherProducts : products;
+  }, [products, featuredProducts, isFiltered, state.sort]);
 
   useScrollToTop(listRef);
   useEffect(() => {
@@ -72,7 +88,9 @@ export function ProductBrowser({ search, onSelect, highlights, skeleton }: Produ
       {isSearching && !isFiltered && <RecentSearches onSelect={(q) => update({ q })} />}
       <ActiveFilters filters={state.filters} onChange={(filters) => update({ filters })} />
       {!isFiltered && products.length > 0 && highlights}
-      {products.length > 0 && <ResultsHeader search={search} />}
+      {products.length > 0 && (
+        <ResultsHeader search={search} omitsFeatured={rows.length < products.length} />
+      )}
     </Column>
   );
   const footer = products.length > 0 && otherZoneCount > 0 && (
@@ -96,7 +114,7 @@ export function ProductBrowser({ search, onSelect, highlights, skeleton }: Produ
       <FlashList
         ref={listRef}
         tabIndex={0}
-        data={products}
+        data={rows}
         renderItem={renderRow}
         keyExtractor={getProductId}
         contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}

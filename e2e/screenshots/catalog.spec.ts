@@ -1,5 +1,4 @@
 import { seedDemoCatalog } from '../../server/dev/demo/catalog/seed-demo-catalog.ts';
-import { PARTNER_TYPES } from '../../server/src/domain/partner.ts';
 import {
   createTestOperator,
   createTestPartner,
@@ -107,16 +106,6 @@ test('product', async ({ app, server, capture }) => {
   await capture('catalog-favourites-offline');
   await app.navigate('Product', { productId: products.at(-1)?.id });
   await capture('product-offline');
-});
-
-test('each partner type', async ({ app, server, capture }) => {
-  await seedCatalog(server);
-  for (const partnerType of PARTNER_TYPES) {
-    const zone = partnerType === 'guide' ? 'Playa del Carmen' : 'Cancún';
-    await app.open(await createTestPartner(server, { locale: app.locale, partnerType, zone }));
-    await expect(app.getText(app.translate(`catalog.pickedFor.${partnerType}`))).toBeVisible();
-    await capture(`catalog-type-${partnerType}`);
-  }
 });
 
 test('states', async ({ app, server, capture }) => {

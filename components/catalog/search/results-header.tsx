@@ -6,8 +6,14 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import type { ProductSearch } from './use-product-search';
 
+interface ResultsHeaderProps {
+  search: ProductSearch;
+  /** The list leaves out the products featured above it. */
+  omitsFeatured: boolean;
+}
+
 /** The list's title or result count, and the sort. */
-export function ResultsHeader({ search }: { search: ProductSearch }) {
+export function ResultsHeader({ search, omitsFeatured }: ResultsHeaderProps) {
   const { t } = useTranslation();
   const { isCommissionHidden } = useCommissionVisibility();
   const [isSortSheetOpen, setSortSheetOpen] = useState(false);
@@ -21,7 +27,7 @@ export function ResultsHeader({ search }: { search: ProductSearch }) {
         title={
           isFiltered
             ? t('catalog.resultCount', { count: products.length })
-            : t('catalog.allExperiences')
+            : t(omitsFeatured ? 'catalog.moreExperiences' : 'catalog.allExperiences')
         }
         action={{
           label: sortLabel,

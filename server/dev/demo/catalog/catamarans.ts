@@ -29,7 +29,7 @@ export const CATAMARANS = {
     durationMinutes: 420,
     languages: ['es', 'en'],
     tags: ['families', 'couples', 'groups'],
-    partnerTypes: ['concierge', 'driver', 'creator', 'sales_team'],
+    partnerTypes: ['concierge'],
     minimumAge: 4,
     maximumChildAge: 11,
     inclusions: [INCLUSIONS.lunch, INCLUSIONS.openBar, INCLUSIONS.snorkel, INCLUSIONS.beachClub],

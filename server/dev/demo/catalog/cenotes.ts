@@ -81,7 +81,7 @@ export const CENOTES = {
     durationMinutes: 210,
     languages: ['es', 'en', 'fr', 'de'],
     tags: ['families', 'couples', 'groups'],
-    partnerTypes: ['guide', 'agency', 'sales_team'],
+    partnerTypes: ['guide', 'creator', 'sales_team'],
     minimumAge: 6,
     maximumChildAge: 11,
     inclusions: [
@@ -120,7 +120,7 @@ export const CENOTES = {
     durationMinutes: 150,
     languages: ['es', 'en'],
     tags: ['families', 'couples'],
-    partnerTypes: ['driver', 'creator'],
+    partnerTypes: ['driver', 'guide', 'creator'],
     minimumAge: 3,
     maximumChildAge: 11,
     inclusions: [

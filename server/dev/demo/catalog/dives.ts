@@ -37,7 +37,7 @@ export const DIVES = {
     durationMinutes: 240,
     languages: ['es', 'en', 'de'],
     tags: ['couples', 'families'],
-    partnerTypes: ['concierge', 'guide', 'sales_team'],
+    partnerTypes: ['concierge', 'sales_team'],
     minimumAge: 10,
     maximumChildAge: 14,
     inclusions: [

@@ -32,7 +32,7 @@ export const NIGHTLIFE = {
     durationMinutes: 240,
     languages: ['es', 'en'],
     tags: ['adults_only', 'groups', 'couples', 'wheelchair_access'],
-    partnerTypes: ['concierge', 'creator', 'driver'],
+    partnerTypes: ['concierge', 'sales_team'],
     minimumAge: 18,
     inclusions: [
       createInclusion('ticket', 'Acceso sin fila', 'Skip the line'),
@@ -80,7 +80,7 @@ export const NIGHTLIFE = {
     durationMinutes: 120,
     languages: ['es', 'en'],
     tags: ['adults_only', 'couples', 'groups', 'wheelchair_access'],
-    partnerTypes: ['concierge', 'sales_team', 'agency', 'driver'],
+    partnerTypes: ['driver', 'sales_team'],
     minimumAge: 18,
     inclusions: [
       createInclusion('ticket', 'Mesa preferente', 'Front table'),

@@ -32,7 +32,7 @@ export const RESTAURANTS = {
     durationMinutes: 150,
     languages: ['es', 'en', 'fr'],
     tags: ['couples', 'wheelchair_access'],
-    partnerTypes: ['concierge', 'driver', 'agency'],
+    partnerTypes: ['concierge', 'agency'],
     minimumAge: 8,
     maximumChildAge: 12,
     inclusions: [

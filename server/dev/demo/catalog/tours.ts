@@ -32,7 +32,7 @@ export const TOURS = {
     durationMinutes: 600,
     languages: ['es', 'en', 'fr'],
     tags: ['couples', 'families', 'groups'],
-    partnerTypes: ['concierge', 'guide', 'agency', 'sales_team', 'driver'],
+    partnerTypes: ['guide', 'agency'],
     minimumAge: 6,
     maximumChildAge: 12,
     inclusions: [
@@ -127,7 +127,7 @@ export const TOURS = {
     durationMinutes: 480,
     languages: ['es', 'en'],
     tags: ['families', 'groups'],
-    partnerTypes: ['guide', 'agency'],
+    partnerTypes: ['guide', 'agency', 'creator'],
     minimumAge: 6,
     maximumChildAge: 12,
     inclusions: [
@@ -176,7 +176,7 @@ export const TOURS = {
     durationMinutes: 720,
     languages: ['es', 'en', 'pt'],
     tags: ['couples', 'families'],
-    partnerTypes: ['creator', 'guide', 'agency'],
+    partnerTypes: ['creator', 'guide'],
     minimumAge: 5,
     maximumChildAge: 11,
     inclusions: [
@@ -224,7 +224,7 @@ export const TOURS = {
     durationMinutes: 360,
     languages: ['es', 'en'],
     tags: ['couples', 'groups'],
-    partnerTypes: ['creator', 'guide', 'sales_team'],
+    partnerTypes: ['creator', 'guide', 'agency', 'sales_team'],
     minimumAge: 8,
     maximumChildAge: 12,
     inclusions: [

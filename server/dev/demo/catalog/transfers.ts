@@ -31,7 +31,7 @@ export const TRANSFERS = {
     durationMinutes: 40,
     languages: ['es', 'en'],
     tags: ['families', 'groups', 'wheelchair_access'],
-    partnerTypes: ['driver', 'concierge', 'agency', 'sales_team'],
+    partnerTypes: ['driver', 'agency'],
     maximumChildAge: 11,
     inclusions: [
       createInclusion('transport', 'Van privada', 'Private van'),
@@ -124,7 +124,7 @@ export const TRANSFERS = {
     durationMinutes: 40,
     languages: ['es', 'en'],
     tags: ['families', 'groups', 'wheelchair_access'],
-    partnerTypes: ['driver', 'sales_team'],
+    partnerTypes: ['driver', 'agency', 'sales_team'],
     maximumChildAge: 11,
     inclusions: [
       createInclusion('ticket', 'Viaje redondo', 'Round trip'),
