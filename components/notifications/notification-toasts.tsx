@@ -1,36 +1,49 @@
-import { useEffect } from 'react';
-import { fetchNotification } from '@/store/api/notifications';
+import { useEffect, useEffectEvent } from 'react';
+import { navigationRef } from '@/app/navigation/navigation-ref';
+import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
+import { fetchNotification, type Notification } from '@/store/api/notifications';
 import { subscribeToRealtimeEvents } from '@/store/realtime';
 import { reportError } from '@/store/report-error';
 import { showToast } from '@/utils/toast';
 import { NOTIFICATION_STYLES } from './notification-styles';
 import { useOpenNotification } from './use-open-notification';
 
-/** Shows each notification that arrives while the app is open. */
+/** A traveller scans these screens and must not read about payouts or other customers. */
+const CUSTOMER_FACING_ROUTES = new Set<string | undefined>(['PaymentQr', 'PersonalPage']);
+
+/** Shows each notification that arrives while the app is open. A suppressed one stays in the inbox. */
 export function NotificationToasts() {
   const openNotification = useOpenNotification();
+  const { isCommissionHidden } = useCommissionVisibility();
+
+  const showNotification = useEffectEvent((notification: Notification) => {
+    const { group, toastTone } = NOTIFICATION_STYLES[notification.kind];
+    if (CUSTOMER_FACING_ROUTES.has(navigationRef.getCurrentRoute()?.name)) return;
+    // The account group names payout amounts and team percentages.
+    if (isCommissionHidden && group === 'account') return;
+    showToast({
+      title: notification.title,
+      message: notification.body,
+      tone: toastTone,
+      onPress: () => openNotification(notification),
+    });
+  });
 
   useEffect(() => {
     let isMounted = true;
-    async function showNotification(notificationId: string) {
+    async function loadNotification(notificationId: string) {
       const notification = await fetchNotification(notificationId);
       // The partner may have signed out during the request.
-      if (!isMounted) return;
-      showToast({
-        title: notification.title,
-        message: notification.body,
-        tone: NOTIFICATION_STYLES[notification.kind].toastTone,
-        onPress: () => openNotification(notification),
-      });
+      if (isMounted) showNotification(notification);
     }
     const unsubscribe = subscribeToRealtimeEvents((event) => {
-      if (event.type === 'notification.created') showNotification(event.id).catch(reportError);
+      if (event.type === 'notification.created') loadNotification(event.id).catch(reportError);
     });
     return () => {
       isMounted = false;
       unsubscribe();
     };
-  }, [openNotification]);
+  }, []);
 
   return null;
 }
