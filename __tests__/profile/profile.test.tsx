@@ -101,7 +101,7 @@ describe('HelpScreen', () => {
 
   it('expands an answer', async () => {
     await renderScreen(HelpScreen);
-    await pressButton('Why is my payout held?');
+    await pressButton('Why is my payout on hold?');
     expect(screen.getByText(/Your CLABE is missing/)).toBeOnTheScreen();
   });
 

@@ -23,7 +23,7 @@ describe('without a team', () => {
   it('sends an unverified partner to verification instead', async () => {
     mockTeam(null);
     await renderScreen(TeamScreen, { me: { kycState: 'none' }, routeNames: ['Identity'] });
-    await pressButton('Go to verification');
+    await pressButton('View my verification');
     expect(getCurrentRoute()?.name).toBe('Identity');
   });
 

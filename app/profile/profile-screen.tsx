@@ -22,7 +22,7 @@ export function ProfileScreen() {
     <Screen>
       <TabHeader title={t('tabs.Profile')} />
       <ScreenScrollView onRefresh={() => invalidateQueryRoots('me', 'payout-profile', 'team')}>
-        <OfflineBanner />
+        <OfflineBanner message={t('profile.offlineMessage')} />
         <ProfileCard onPress={() => navigation.navigate('EditProfile')} />
         <AccountBanners />
         <GettingPaidGroup />

@@ -60,7 +60,9 @@ export function SaleScreen({ route }: ScreenProps<'Sale'>) {
       >
         <CommissionToggle />
       </ScreenHeader>
-      <ScreenScrollView onRefresh={query.refetch}>{renderContent()}</ScreenScrollView>
+      <ScreenScrollView key={saleId} onRefresh={query.refetch}>
+        {renderContent()}
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -76,6 +76,6 @@ export function LeadMatchesSection({ matches, ...props }: MatchProps & { matches
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, backgroundColor: colors.surface },
-  actions: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  sellButton: { paddingHorizontal: spacing.xl },
+  actions: { paddingLeft: spacing.md, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+  sellButton: { paddingHorizontal: spacing.md },
 });

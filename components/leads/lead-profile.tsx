@@ -9,6 +9,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useIsCompactWidth } from '@/hooks/use-is-compact-width';
 import type { Lead } from '@/store/api/leads';
 import { formatPhone } from '@/utils/phone';
 import { LEAD_STATE_TONES } from './lead-status-pill';
@@ -31,15 +32,16 @@ export function LeadProfile({ lead, maxEarningMxn }: { lead: Lead; maxEarningMxn
   const { t } = useTranslation();
   const { formatDay } = useDateFormat();
   const hasArrived = lead.arrivalDate < toCancunDate(new Date());
+  const isCompact = useIsCompactWidth();
   const tone = LEAD_STATE_TONES[lead.state];
 
   return (
     <Column gap="md">
       <Row gap="md">
-        <Avatar name={lead.name} size={56} tone={tone} />
+        <Avatar name={lead.name} size={isCompact ? 44 : 56} tone={tone} />
         <Column fill>
           <Row wrap gap="xs" justify="space-between">
-            <Text role="heading" variant="title" style={styles.name}>
+            <Text role="heading" variant={isCompact ? 'heading' : 'title'} style={styles.name}>
               {lead.name}
             </Text>
             <Pill tone={tone} label={t(`leads.states.${lead.state}`)} />

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useIsCompactWidth } from '@/hooks/use-is-compact-width';
 import { useNow } from '@/hooks/use-now';
 import { useServices } from '@/services/services';
 import { playSelectionHaptic } from '@/utils/haptics';
@@ -29,6 +30,7 @@ export function DateStrip({ selectedDate, availableDates, onSelect }: DateStripP
   const { formatDate } = useDateFormat();
   const { DatePicker } = useServices();
   const now = useNow();
+  const cellStyle = [styles.cell, useIsCompactWidth() && styles.compactCell];
   const { from: today, to: lastDate } = getBookingWindow(now);
   const [isPickerOpen, setPickerOpen] = useState(false);
   const [tap, setTap] = useState<{ date: string; firstDate: string }>();
@@ -67,7 +69,7 @@ export function DateStrip({ selectedDate, availableDates, onSelect }: DateStripP
                 aria-checked={isSelected}
                 aria-label={formatDate(date, 'longWeekdayDayMonth')}
                 disabled={isDisabled}
-                style={[styles.cell, isSelected && styles.selected, isDisabled && styles.disabled]}
+                style={[cellStyle, isSelected && styles.selected, isDisabled && styles.disabled]}
                 onPress={() => {
                   playSelectionHaptic();
                   setTap({ date, firstDate });
@@ -87,7 +89,7 @@ export function DateStrip({ selectedDate, availableDates, onSelect }: DateStripP
         <Touchable
           aria-label={t('sales.form.chooseDate')}
           onPress={() => setPickerOpen(true)}
-          style={styles.cell}
+          style={cellStyle}
         >
           <Icon name="calendar-outline" size={22} color="primary" />
         </Touchable>
@@ -119,6 +121,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radii.card,
   },
+  // Four whole days and the calendar button fit a 320-point screen.
+  compactCell: { minWidth: 51 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { borderColor: colors.neutralTint, backgroundColor: colors.surface },
 });

@@ -51,7 +51,14 @@ function FullSaleDetail({ sale }: { sale: FullSale }) {
       {otherActions.length > 0 && (
         <ListGroup>
           {otherActions.map(({ name, label, icon, badgeColor, run }) => (
-            <ListRow key={name} title={label} icon={icon} badgeColor={badgeColor} onPress={run} />
+            <ListRow
+              key={name}
+              title={label}
+              titleColor={name === 'cancel' ? 'danger' : undefined}
+              icon={icon}
+              badgeColor={badgeColor}
+              onPress={run}
+            />
           ))}
         </ListGroup>
       )}

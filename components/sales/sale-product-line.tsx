@@ -11,6 +11,8 @@ import { ProductLine } from './product-line';
 import { canEarnCommission } from './use-sale-state';
 import { useFormatParty } from './use-format-party';
 
+const preventLineBreaks = (text: string) => text.replaceAll(' ', '\u00a0');
+
 export function SaleProductLine({ sale, state }: { sale: Sale; state: SaleState }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
@@ -21,7 +23,9 @@ export function SaleProductLine({ sale, state }: { sale: Sale; state: SaleState 
     <ProductLine
       photo={sale.coverPhoto}
       name={sale.productName}
-      detail={[capitalizeText(formatDate(sale.date)), ...tripDetails].join(' · ')}
+      detail={[capitalizeText(formatDate(sale.date)), ...tripDetails]
+        .map(preventLineBreaks)
+        .join(' · ')}
     >
       {!isCommissionHidden && canEarnCommission(state) && (
         <Column align="flex-end" accessible>

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { radii, spacing } from '@/constants/theme';
 import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useIsCompactWidth } from '@/hooks/use-is-compact-width';
 import type { SaleSummary } from '@/store/api/sales';
 import { SaleStatePill } from './sale-state-pill';
 import { canEarnCommission, useSaleState } from './use-sale-state';
@@ -46,9 +47,10 @@ export function SaleOverview({ sale }: { sale: SaleSummary }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
   const state = useSaleState(sale);
+  const isCompact = useIsCompactWidth();
   return (
-    <Row gap="md">
-      <Photo photo={sale.coverPhoto} style={styles.photo} />
+    <Row gap="md" align={isCompact ? 'flex-start' : 'center'}>
+      <Photo photo={sale.coverPhoto} style={[styles.photo, isCompact && styles.compactPhoto]} />
       <Column fill>
         <Text variant="label" numberOfLines={1}>
           {sale.customerName ?? formatBookingCode(sale.code)}
@@ -94,6 +96,7 @@ export const SaleRow = memo(function SaleRow({ sale }: { sale: SaleSummary }) {
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   photo: { width: 64, height: 64, borderRadius: radii.input },
+  compactPhoto: { width: 40, height: 40 },
   productName: { flexShrink: 1 },
   date: { flexShrink: 0 },
   lastLine: { marginTop: spacing.xs },

@@ -20,6 +20,11 @@ import { createFormValues, getDraftId, hasTypedInput, toNewSale } from './sale-f
 
 export type Amounts = Pick<Earnings, 'totalMxn' | 'shareMxn'>;
 
+/** The request may have reached the server, so the sale may exist. */
+function hasUnknownOutcome(error: unknown): boolean {
+  return error instanceof ApiError && error.isTransient && error.code !== 'offline';
+}
+
 /** The sale form's state: its draft, its one idempotency key, and the outcome of its submit. */
 export function useSaleForm(product: Product, prefill: SalePrefill) {
   const { t } = useTranslation();
@@ -69,7 +74,7 @@ export function useSaleForm(product: Product, prefill: SalePrefill) {
         message: t('sales.form.alreadyCreatedMessage'),
       });
       completeSale(String(error.details?.saleId));
-    } else {
+    } else if (!hasUnknownOutcome(error)) {
       showSubmitError(form, error);
     }
   }
@@ -90,15 +95,14 @@ export function useSaleForm(product: Product, prefill: SalePrefill) {
     );
   }
 
-  const { error } = createSale;
   return {
     form,
     blankValues,
     isDraftRestored: restoredDraft !== undefined,
     discardDraft,
     isSubmitting: createSale.isPending,
-    /** The last attempt got no answer, so the sale may exist. */
-    isOutcomeUnknown: error instanceof ApiError && error.isTransient && error.code !== 'offline',
+    /** The form's footer explains this failure, so it shows no toast. */
+    isOutcomeUnknown: hasUnknownOutcome(createSale.error),
     createdSaleId,
     priceChange,
     acceptPriceChange: () => priceChange && submitSale(priceChange.current),

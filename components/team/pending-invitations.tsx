@@ -11,6 +11,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, radii, sizes } from '@/constants/theme';
+import { useIsCompactWidth } from '@/hooks/use-is-compact-width';
 import {
   type Team,
   type TeamInvitation,
@@ -29,6 +30,7 @@ interface InvitationCardProps {
 
 function InvitationCard({ invitation, ownerPercent, onPress }: InvitationCardProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWidth();
   const isTooLarge = invitation.splitPercent > ownerPercent;
   return (
     <Card onPress={onPress}>
@@ -46,7 +48,7 @@ function InvitationCard({ invitation, ownerPercent, onPress }: InvitationCardPro
             })}
           </Text>
         </Column>
-        <Pill tone="warning" label={t('team.pending.state')} />
+        {!isCompact && <Pill tone="warning" label={t('team.pending.state')} />}
       </Row>
     </Card>
   );
