@@ -87,12 +87,12 @@ const styles = StyleSheet.create({
   tab: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 54,
+    minWidth: 48,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
   selectedTab: { backgroundColor: colors.background },
   icon: { paddingHorizontal: 10 },
-  label: { paddingHorizontal: 2, fontSize: 11.5 },
+  label: { paddingHorizontal: 5, fontSize: 11.5 },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { formatDate } from '@domain/date-format';
@@ -16,10 +17,12 @@ import { useSaleState } from './use-sale-state';
 /** The customer reads this: it is in their language and shows no commission. */
 export function PaymentQr({ sale }: { sale: FullSale }) {
   const { t } = useTranslation(undefined, { lng: sale.customerLocale });
+  const navigation = useNavigation();
   const formatParty = useFormatParty(sale.customerLocale);
   const state = useSaleState(sale);
   const { width, height } = useWindowDimensions();
   const name = getFirstName(sale.customerName);
+  const closeAction = { label: t('common.close'), onPress: navigation.goBack };
 
   if (state === 'paid' || state === 'checked_in') {
     return (
@@ -28,6 +31,7 @@ export function PaymentQr({ sale }: { sale: FullSale }) {
         color="green"
         title={t('sales.qr.paidTitle', { name })}
         message={t('sales.qr.paidMessage', { email: sale.customerEmail })}
+        action={closeAction}
       />
     );
   }
@@ -38,6 +42,7 @@ export function PaymentQr({ sale }: { sale: FullSale }) {
         color="orange"
         title={t('sales.qr.closedTitle')}
         message={t('sales.qr.closedMessage')}
+        action={closeAction}
       />
     );
   }
