@@ -19,15 +19,15 @@ import type { TestServer } from './test-server.ts';
 /** A partner who owns one of everything. Leaves the clock on Friday 22 January 2027. */
 export async function createPopulatedAccount(server: TestServer) {
   const operator = await createTestOperator(server);
-  const applicant = await createTestApplicant(server, { name: 'Ximena Pech' });
-  await postTestKycDecision(operator, applicant.submissionId, { state: 'approved' }).expect(200);
-  await saveTestPayoutProfile(server, applicant, { clabe: BBVA_CLABE, ...TEST_TAX_DATA });
-  await earnTestCommission(server, applicant);
+  const owner = await createTestApplicant(server, { name: 'Ximena Pech' });
+  await postTestKycDecision(operator, owner.submissionId, { state: 'approved' }).expect(200);
+  await saveTestPayoutProfile(server, owner, { clabe: BBVA_CLABE, ...TEST_TAX_DATA });
+  await earnTestCommission(server, owner);
   const batch = await exportTestBatch(server, '2027-01-22');
-  const payout = await getLatestTestPayout(server, applicant);
+  const payout = await getLatestTestPayout(server, owner);
   await attachTestCfdi(server, payout);
 
-  const partner = await signInTestPartner(server, applicant);
+  const partner = await signInTestPartner(server, owner);
   const productId = (await createTestProduct(server)).id;
   await operator.api
     .post(`/operator/products/${productId}/photos`)
@@ -47,6 +47,8 @@ export async function createPopulatedAccount(server: TestServer) {
   return {
     operator,
     partner,
+    /** Another partner, whose identity awaits review. */
+    applicant: await createTestApplicant(server),
     productId,
     photo,
     teamId,
