@@ -60,9 +60,7 @@ export function SaleScreen({ route }: ScreenProps<'Sale'>) {
       >
         <CommissionToggle />
       </ScreenHeader>
-      <ScreenScrollView key={saleId} onRefresh={query.refetch}>
-        {renderContent()}
-      </ScreenScrollView>
+      <ScreenScrollView onRefresh={query.refetch}>{renderContent()}</ScreenScrollView>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { navigationRef } from '@/app/navigation/navigation-ref';
 import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import { fetchNotification, type Notification } from '@/store/api/notifications';
 import { subscribeToRealtimeEvents } from '@/store/realtime';
@@ -13,12 +13,13 @@ const CUSTOMER_FACING_ROUTES = new Set<string | undefined>(['PaymentQr', 'Person
 
 /** Shows each notification that arrives while the app is open. A suppressed one stays in the inbox. */
 export function NotificationToasts() {
+  const navigation = useNavigation();
   const openNotification = useOpenNotification();
   const { isCommissionHidden } = useCommissionVisibility();
 
   const showNotification = useEffectEvent((notification: Notification) => {
     const { group, toastTone } = NOTIFICATION_STYLES[notification.kind];
-    if (CUSTOMER_FACING_ROUTES.has(navigationRef.getCurrentRoute()?.name)) return;
+    if (CUSTOMER_FACING_ROUTES.has(navigation.getState()?.routes.at(-1)?.name)) return;
     // The account group names payout amounts and team percentages.
     if (isCommissionHidden && group === 'account') return;
     showToast({
