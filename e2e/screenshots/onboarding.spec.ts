@@ -91,6 +91,7 @@ test('identity states', async ({ app, server, capture }) => {
 
   const restoreKyc = await app.breakRoute('/kyc', 'error');
   await app.getButton(app.translate('identity.resubmit')).click();
+  await capture('identity-resubmission-loading');
   const retryButton = app.getButton(app.translate('common.retry'));
   await retryButton.waitFor();
   await capture('identity-resubmission-error');

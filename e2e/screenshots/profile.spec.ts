@@ -67,6 +67,12 @@ test('profile states', async ({ app, server, capture }) => {
   }
   await app.setOffline(true);
   await capture('profile-state-offline');
+
+  await app.setOffline(false);
+  await app.breakRoute('/payout-profile', 'pending');
+  await app.open(await createTestPartner(server, { locale: app.locale }));
+  await app.openTab('Profile');
+  await capture('profile-state-loading');
 });
 
 test('account deletion', async ({ app, server, capture }) => {
@@ -79,6 +85,7 @@ test('account deletion', async ({ app, server, capture }) => {
   await app.open(blockedPartner);
   const restoreBlockers = await app.breakRoute('/me/deletion-blockers', 'error');
   await app.navigate('DeleteAccount');
+  await capture('deletion-loading');
   const retryButton = app.getButton(app.translate('common.retry'));
   await retryButton.waitFor();
   await capture('deletion-error');

@@ -198,3 +198,20 @@ test("a team's sales, and the loading and error states", async ({ app, server, c
     await capture(`sale-${failure}`);
   }
 });
+
+test('a sale that can no longer be paid or made', async ({ app, server, capture }) => {
+  const { operator, productId } = await seedCatalog(server);
+  const partner = await createTestPartner(server, { locale: app.locale });
+  const sale = await createTestSale(server, partner, { productId, customerLocale: app.locale });
+  await partner.api.post(`/sales/${sale.id}/cancel`);
+  await app.open(partner);
+  await app.navigate('Sale', { saleId: sale.id });
+  await capture('sale-cancelled');
+  await app.navigate('PaymentQr', { saleId: sale.id });
+  await capture('sale-qr-closed');
+
+  await app.navigate('NewSale', { productId });
+  await operator.api.patch(`/operator/products/${productId}`).send({ active: false });
+  await app.getText(app.translate('sales.form.unavailableTitle')).waitFor();
+  await capture('sale-form-unavailable');
+});
