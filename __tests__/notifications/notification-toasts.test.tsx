@@ -33,11 +33,15 @@ describe('a notification toast', () => {
     expect(screen.getByText(PAYOUT_NOTIFICATION.title)).toBeOnTheScreen();
   });
 
-  it('does not announce a payout while commission is hidden', async () => {
-    await pressControl('Hide commission');
-    await receiveNotification(PAYOUT_NOTIFICATION);
-    expect(screen.queryByText(PAYOUT_NOTIFICATION.title)).not.toBeOnTheScreen();
-  });
+  it.each(['payout', 'team', 'sale_checked_in'])(
+    'does not announce %s while commission is hidden',
+    async (kind) => {
+      const notification = createNotification({ kind });
+      await pressControl('Hide commission');
+      await receiveNotification(notification);
+      expect(screen.queryByText(notification.title)).not.toBeOnTheScreen();
+    },
+  );
 
   it('announces a lead while commission is hidden', async () => {
     await pressControl('Hide commission');

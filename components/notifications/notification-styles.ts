@@ -11,6 +11,8 @@ interface NotificationStyle {
   icon: IconName;
   color: BadgeColor;
   toastTone?: ToastContent['tone'];
+  /** Its text can name a payout, a commission or a team split. */
+  revealsEarnings?: boolean;
 }
 
 export const NOTIFICATION_STYLES: Record<NotificationKind, NotificationStyle> = {
@@ -21,10 +23,16 @@ export const NOTIFICATION_STYLES: Record<NotificationKind, NotificationStyle> = 
   sale_expired: { group: 'sales', icon: 'time', color: 'orange' },
   voucher_failed: { group: 'sales', icon: 'mail-unread', color: 'orange', toastTone: 'danger' },
   sale_changed: { group: 'sales', icon: 'calendar', color: 'blue' },
-  sale_checked_in: { group: 'sales', icon: 'qr-code', color: 'green', toastTone: 'success' },
+  sale_checked_in: {
+    group: 'sales',
+    icon: 'qr-code',
+    color: 'green',
+    toastTone: 'success',
+    revealsEarnings: true,
+  },
   sale_no_show: { group: 'sales', icon: 'person-remove', color: 'pink' },
   sale_refunded: { group: 'sales', icon: 'arrow-undo', color: 'pink' },
-  payout: { group: 'account', icon: 'wallet', color: 'green' },
-  identity: { group: 'account', icon: 'shield-checkmark', color: 'blue' },
-  team: { group: 'account', icon: 'people', color: 'pink' },
+  payout: { group: 'account', icon: 'wallet', color: 'green', revealsEarnings: true },
+  identity: { group: 'account', icon: 'shield-checkmark', color: 'blue', revealsEarnings: true },
+  team: { group: 'account', icon: 'people', color: 'pink', revealsEarnings: true },
 };

@@ -18,10 +18,9 @@ export function NotificationToasts() {
   const { isCommissionHidden } = useCommissionVisibility();
 
   const showNotification = useEffectEvent((notification: Notification) => {
-    const { group, toastTone } = NOTIFICATION_STYLES[notification.kind];
+    const { toastTone, revealsEarnings } = NOTIFICATION_STYLES[notification.kind];
     if (CUSTOMER_FACING_ROUTES.has(navigation.getState()?.routes.at(-1)?.name)) return;
-    // The account group names payout amounts and team percentages.
-    if (isCommissionHidden && group === 'account') return;
+    if (isCommissionHidden && revealsEarnings) return;
     showToast({
       title: notification.title,
       message: notification.body,
