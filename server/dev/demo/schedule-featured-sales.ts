@@ -61,6 +61,16 @@ const FEATURED_SALES: FeaturedSale[] = [
     outcome: 'paid',
     details: { flightNumber: 'AM512', pickupLocation: 'Terminal 4' },
   },
+  // The team's week has a sale on a Monday morning too.
+  {
+    seller: 'teamOwner',
+    product: CENOTES.zipLines,
+    customer: createCustomer('Grace Whitman', 'en'),
+    party: { adults: 4, children: 0 },
+    ageMinutes: 70,
+    dayOffset: 4,
+    outcome: 'paid',
+  },
 
   // Paid for today, for the console to scan.
   {
