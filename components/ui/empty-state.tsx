@@ -61,7 +61,7 @@ export function EmptyState({ icon, color, accentIcons, title, message, action }:
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, padding: spacing.xxl },
-  compactContainer: { padding: spacing.sm },
+  compactContainer: { padding: spacing.sm, paddingBottom: spacing.lg },
   illustration: {
     alignItems: 'center',
     justifyContent: 'center',
