@@ -1,9 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { ScrollView } from 'react-native';
-import { startSession } from '@/store/session';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { AppState, ScrollView } from 'react-native';
+import { endSession, startSession } from '@/store/session';
 import { createProduct, mockCatalog } from '../catalog/catalog-fixtures';
-import { createLead, mockLeadList } from '../leads/lead-fixtures';
+import { createLead, LEAD_ID, mockLead, mockLeadList } from '../leads/lead-fixtures';
 import { createSale } from '../sales/sale-fixtures';
+import { FakeWebSocket } from '../support/fake-web-socket';
 import { createPage, mockApi } from '../support/mock-api';
 import { getCurrentRoute } from '../support/render';
 import { renderApp, terminateApp } from '../support/render-app';
@@ -52,5 +53,33 @@ describe('the identity step after a sign-in', () => {
     await renderApp({ me: { kycState: 'none' } });
     await screen.findByRole('tab', { name: 'Catalog' });
     expect(getCurrentRoute()?.name).toBe('Catalog');
+  });
+});
+
+describe('the link that launched the app', () => {
+  it('does not open again after a sign-out and a sign-in', async () => {
+    mockLead();
+    await renderApp({ initialUrl: `sacbe://leads/${LEAD_ID}` });
+    await screen.findByRole('heading', { name: 'Olivia Walsh' });
+    await act(endSession);
+    await act(() => startSession(TEST_TOKENS));
+    await screen.findByRole('tab', { name: 'Catalog' });
+    expect(getCurrentRoute()?.name).toBe('Catalog');
+  });
+});
+
+describe('a return to the foreground', () => {
+  it.each([
+    ['background', 1],
+    ['inactive', 0],
+  ] as const)('from %s opens %i new sockets', async (appState, expectedSocketCount) => {
+    await renderApp();
+    await screen.findByRole('tab', { name: 'Catalog' });
+    const [, changeAppState] = jest.mocked(AppState.addEventListener).mock.calls[0];
+    await act(async () => changeAppState('active'));
+    FakeWebSocket.instances = [];
+    await act(async () => changeAppState(appState));
+    await act(async () => changeAppState('active'));
+    expect(FakeWebSocket.instances).toHaveLength(expectedSocketCount);
   });
 });

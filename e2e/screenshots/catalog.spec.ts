@@ -38,7 +38,7 @@ test('browsing', async ({ app, server, capture }) => {
   await app.open(partner);
   await expect(app.getText(app.translate('catalog.pickedFor.concierge'))).toBeVisible();
   await capture('catalog-home');
-  await scrollToText(app, 'catalog.allExperiences');
+  await scrollToText(app, 'catalog.moreExperiences');
   await capture('catalog-list');
 
   await pressButton(app, 'catalog.sort.select');
@@ -65,6 +65,7 @@ test('browsing', async ({ app, server, capture }) => {
   await chooseOption(app, 'common.tomorrow');
   await chooseOption(app, 'catalog.tag.families', 'checkbox');
   await app.getInput(app.translate('catalog.filters.maxPrice')).fill('3000');
+  await scrollToText(app, 'catalog.filters.title');
   await capture('catalog-filter-sheet');
   await app.getButton(/\d+ result/).click();
   await capture('catalog-filtered');
