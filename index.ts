@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/app/app';
-import { crashlyticsReporter } from '@/services/device/crashlytics-reporter';
+import { startCrashlyticsReporter } from '@/services/device/crashlytics-reporter';
 import { createKeylessServices } from '@/services/device/keyless-services';
 import { createMapboxView } from '@/services/device/mapbox-view';
 import type { Services } from '@/services/services';
@@ -11,7 +11,7 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bu
 
 const services: Services = {
   ...createKeylessServices(apiUrl.replace(/\/+$/, '')),
-  crashReporter: crashlyticsReporter,
+  crashReporter: startCrashlyticsReporter(),
   MapView: createMapboxView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
 };
 

@@ -11,7 +11,7 @@ declare module 'i18next' {
   }
 }
 
-export function getDeviceLocale(): Locale {
+function getDeviceLocale(): Locale {
   return (
     getLocales()
       .map((locale) => locale.languageCode)

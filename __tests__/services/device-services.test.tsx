@@ -3,7 +3,7 @@ import { recordError } from '@react-native-firebase/crashlytics';
 import Mapbox from '@rnmapbox/maps';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Share } from 'react-native';
-import { crashlyticsReporter } from '@/services/device/crashlytics-reporter';
+import { startCrashlyticsReporter } from '@/services/device/crashlytics-reporter';
 import { createKeylessServices } from '@/services/device/keyless-services';
 import { createMapboxView } from '@/services/device/mapbox-view';
 import { TEST_TOKENS } from '../support/test-services';
@@ -93,8 +93,16 @@ describe('sharing and uploads', () => {
 describe('the crash reporter', () => {
   it('records the error in Crashlytics', () => {
     const error = new Error('Failure');
-    crashlyticsReporter.recordError(error);
+    startCrashlyticsReporter().recordError(error);
     expect(recordError).toHaveBeenCalledWith('crashlytics', error);
+  });
+
+  it('masks an uncaught error before the handler of Crashlytics receives it', () => {
+    const handleUncaughtError = jest.fn();
+    ErrorUtils.setGlobalHandler(handleUncaughtError);
+    startCrashlyticsReporter();
+    ErrorUtils.getGlobalHandler()(new Error('Cannot read emily@example.com'), true);
+    expect(handleUncaughtError).toHaveBeenCalledWith(new Error('Cannot read [masked]'), true);
   });
 });
 

@@ -4,7 +4,7 @@ import type { NotificationTarget } from '@domain/notification';
 import type { Target } from '@/hooks/use-open-target';
 
 /** Reads `sacbe://leads/<id>`, `sales/<id>`, `payouts/<id>`, `wallet`, `team` and `identity`. */
-export function parseLink(url: string | null): Target | null {
+function parseLink(url: string | null): Target | null {
   const match = url?.match(
     /\/(?:(lead|sale|payout)s?\/([\da-f-]{36})|(wallet|team|identity))\/?(?:\?|$)/,
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
@@ -37,6 +37,7 @@ export function CodeEntry({ verifyCode, resendCode }: CodeEntryProps) {
     setVerifying(true);
     await verifyCode(fullCode).catch((failure: unknown) => {
       setError(failure);
+      AccessibilityInfo.announceForAccessibility(getErrorMessage(failure));
       // After a lost connection the code may still be right, so it stays for a retry.
       if (!(failure instanceof ApiError && failure.isTransient)) setCode('');
     });

@@ -6,7 +6,7 @@ import { showToast } from '@/utils/toast';
 import { fieldContext, formContext, getFormInputs } from './form-context';
 import { FormTextField } from './form-text-field';
 
-export const { useAppForm, withForm } = createFormHook({
+export const { useAppForm } = createFormHook({
   fieldContext,
   formContext,
   fieldComponents: { TextField: FormTextField },

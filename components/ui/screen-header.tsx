@@ -13,7 +13,7 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
-export function BackButton() {
+function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!navigation.canGoBack()) return null;
