@@ -16,7 +16,7 @@ const es = {
     suspendedAt: 'Suspendida desde',
     types: {
       concierge: 'Concierge',
-      driver: 'Chofer',
+      driver: 'Conductor',
       guide: 'Guía',
       creator: 'Creador de contenido',
       agency: 'Agencia',
