@@ -21,12 +21,14 @@ export function createApp(
 ): Express {
   const app = express();
   app.set('trust proxy', dependencies.config.TRUST_PROXY);
+  // A response is either never stored or immutable, so hashing its body would be wasted.
+  app.set('etag', false);
   app.use(logRequests(dependencies.logger));
   // Pages set their own Content-Security-Policy; product photos load from other origins.
   app.use(
     helmet({ contentSecurityPolicy: false, crossOriginResourcePolicy: { policy: 'cross-origin' } }),
   );
-  if (allowedOrigins) app.use(cors({ origin: allowedOrigins, exposedHeaders: ['ETag'] }));
+  if (allowedOrigins) app.use(cors({ origin: allowedOrigins }));
   app.use(compression());
   app.use((_request, response, next) => {
     // Responses hold personal data unless their route says otherwise.

@@ -23,8 +23,8 @@ async function handleRequest(
   if (route.body && !route.upload) await runMiddleware(parseJson, request, response);
 
   const result = await route.handle({
-    ...caller,
     dependencies,
+    ...caller,
     locale: getRequestLocale(request),
     params: route.params && parseInput(route.params, request.params),
     query: route.query && parseInput(route.query, request.query),

@@ -68,7 +68,7 @@ export async function countFreeSeats(tx: Database, request: SeatRequest) {
 
   await lockSlot(tx, departure);
   const { isClosed, seatCount } = getOnlyRow(
-    await queries.occupancy.execute({ ...departure, excludedSaleId }),
+    await queries.occupancy.execute({ excludedSaleId, ...departure }),
   );
   return { isClosed, remainingSeatCount: subtractHeldSeats(product.slotCapacity, seatCount) };
 }

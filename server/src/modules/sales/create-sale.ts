@@ -1,10 +1,11 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, exists, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { isConstraintViolation, memoizeByKey } from '../../db/query-helpers.ts';
 import { runPreparedTransaction } from '../../db/run-prepared-transaction.ts';
 import type { User } from '../../db/schema/accounts.ts';
 import { productPhotos, products } from '../../db/schema/catalog.ts';
 import { sales } from '../../db/schema/sales.ts';
+import { teamMembers } from '../../db/schema/teams.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Locale } from '../../domain/locale.ts';
 import { createConflictError, createValidationError } from '../../errors.ts';
@@ -24,32 +25,49 @@ interface SaleRequest {
   locale: Locale;
 }
 
-// The product's long texts are left out: a sale does not use them, and they are costly to decode.
-const {
-  description,
-  inclusions,
-  exclusions,
-  whatToBring,
-  sellingTips,
-  instructions,
-  cancellationPolicy,
-  ...productColumns
-} = getTableColumns(products);
+/** Only what a sale uses: decoding the other columns would slow every sale. */
+const PRODUCT_COLUMNS = {
+  id: products.id,
+  name: products.name,
+  meetingPoint: products.meetingPoint,
+  category: products.category,
+  active: products.active,
+  priceAdultMxn: products.priceAdultMxn,
+  priceChildMxn: products.priceChildMxn,
+  commissionType: products.commissionType,
+  commissionValue: products.commissionValue,
+  slots: products.slots,
+  operatingDaysOfWeek: products.operatingDaysOfWeek,
+  closedDates: products.closedDates,
+  cutoffMinutes: products.cutoffMinutes,
+  slotCapacity: products.slotCapacity,
+  tags: products.tags,
+};
 
-const getProductQuery = memoizeByKey((db: Database) =>
+const getContextQuery = memoizeByKey((db: Database) =>
   db
-    .select({ product: productColumns, photo: productPhotos })
+    .select({
+      product: PRODUCT_COLUMNS,
+      photo: productPhotos,
+      isTeamMember: exists(
+        db
+          .select()
+          .from(teamMembers)
+          .where(eq(teamMembers.userId, sql.placeholder('sellerId'))),
+      ).mapWith(Boolean),
+    })
     .from(products)
     .leftJoin(
       productPhotos,
       and(eq(productPhotos.productId, products.id), eq(productPhotos.position, 0)),
     )
     .where(eq(products.id, sql.placeholder('productId')))
-    .prepare('find_product_for_sale'),
+    .prepare('read_sale_context'),
 );
 
-async function readSellableProduct(db: Database, input: NewSale) {
-  const [row] = await getProductQuery(db).execute({ productId: input.productId });
+/** Throws unless the product can be sold with `input`. */
+async function readSaleContext(db: Database, sellerId: string, input: NewSale) {
+  const [row] = await getContextQuery(db).execute({ productId: input.productId, sellerId });
   if (!row?.product.active) {
     throw createValidationError({
       path: 'productId',
@@ -77,12 +95,12 @@ async function createNewSale(
   const { db, pool, clock, config } = dependencies;
   const { seller, input, idempotencyKey, locale } = request;
   assertCanSell(seller);
-  const { product, photo } = await readSellableProduct(db, input);
+  const { product, photo, isTeamMember } = await readSaleContext(db, seller.id, input);
   const coverPhotos = new Map(photo && [[product.id, toPhotoUrls(config, photo)]]);
   const now = clock.getTime();
   const requestHash = hashRequest(input);
   const { sale, share } = await runPreparedTransaction(pool, (tx) =>
-    insertSale(tx, { seller, product, input, idempotencyKey, requestHash, now }),
+    insertSale(tx, { seller, isTeamMember, product, input, idempotencyKey, requestHash, now }),
   );
 
   return toSaleDetail(

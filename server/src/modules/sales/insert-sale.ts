@@ -17,8 +17,8 @@ import {
 } from '../accounts/assert-account-exists.ts';
 import { reserveSeats } from '../catalog/reserve-seats.ts';
 import { linkSaleToLead } from '../leads/link-sale.ts';
-import { createShares } from '../payouts/create-shares.ts';
-import { lockSplit } from '../teams/lock-split.ts';
+import { buildSharesInsert } from '../payouts/build-shares-insert.ts';
+import { createSoloSplit, lockSplit } from '../teams/lock-split.ts';
 import { generateBookingCode } from './booking-code.ts';
 import { publishSaleUpdate } from './notify-sale.ts';
 import { buildSaleSearchText } from './sale-filters.ts';
@@ -28,6 +28,8 @@ const LINK_LIFETIME_MS = DAY_MS;
 
 interface SaleDraft {
   seller: User;
+  /** A solo seller has no team row to lock, so their sale skips that round trip. */
+  isTeamMember: boolean;
   product: Pricing & Schedule & Pick<Product, 'id' | 'slotCapacity' | 'tags'>;
   input: NewSale;
   idempotencyKey: string;
@@ -45,7 +47,7 @@ const INITIAL_COLUMNS = {
   checkedInAt: null,
 } as const;
 
-/** Inserts a `Sale` and the first row of its timeline, and checks its seller, in one round trip. */
+/** Inserts a `Sale`, its shares and its first event, and checks its seller, in one round trip. */
 const getInsertQuery = memoizeByKey((tx: Database) => {
   const placeholders = Object.fromEntries(
     Object.keys(getTableColumns(sales)).map((name) => [name, sql.placeholder(name)]),
@@ -53,8 +55,11 @@ const getInsertQuery = memoizeByKey((tx: Database) => {
   const newSale = tx
     .$with('new_sale')
     .as(tx.insert(sales).values({ ...placeholders, ...INITIAL_COLUMNS }));
+  const newShares = tx
+    .$with('new_shares')
+    .as(buildSharesInsert(tx, placeholders.id, sql.placeholder('sharesJson')));
   return tx
-    .with(newSale)
+    .with(newSale, newShares)
     .insert(saleEvents)
     .values({ saleId: placeholders.id, type: 'created', createdAt: placeholders.createdAt })
     .returning({ hasSeller: buildAccountExistsCondition(placeholders.sellerId) })
@@ -67,9 +72,9 @@ function buildSale(draft: SaleDraft, teamId: string | null): Sale {
   const code = generateBookingCode();
   const slotStartMs = toInstant(input.date, input.slot).getTime();
   return {
+    id: randomUUID(),
     ...fields,
     ...INITIAL_COLUMNS,
-    id: randomUUID(),
     code,
     linkToken: generateToken(),
     sellerId: seller.id,
@@ -81,7 +86,7 @@ function buildSale(draft: SaleDraft, teamId: string | null): Sale {
     flightNumber: input.flightNumber ?? null,
     pickupLocation: input.pickupLocation ?? null,
     notes: input.notes ?? null,
-    searchText: buildSaleSearchText({ ...input, code }),
+    searchText: buildSaleSearchText({ code, ...input }),
     priceAdultMxn: product.priceAdultMxn,
     priceChildMxn: product.priceChildMxn,
     totalMxn: calculateTotal(product, input),
@@ -112,7 +117,9 @@ function assertExpectedAmounts(input: NewSale, sale: Sale, share: Share): void {
 /** Reserves the seats and stores the sale with frozen amounts. Returns the seller's share with it. */
 export async function insertSale(tx: Database, draft: SaleDraft) {
   const { seller, product, input, now } = draft;
-  const { teamId, splits } = await lockSplit(tx, seller.id);
+  const { teamId, splits } = draft.isTeamMember
+    ? await lockSplit(tx, seller.id)
+    : createSoloSplit(seller.id);
   await reserveSeats(tx, { product, date: input.date, slot: input.slot, party: input, now });
 
   const sale = buildSale(draft, teamId);
@@ -123,9 +130,9 @@ export async function insertSale(tx: Database, draft: SaleDraft) {
   if (sale.leadId) {
     await linkSaleToLead(tx, { leadId: sale.leadId, sellerId: seller.id, saleId: sale.id, now });
   }
-  const { hasSeller } = getOnlyRow(await getInsertQuery(tx).execute(sale));
+  const values = { sharesJson: JSON.stringify(shares), ...sale };
+  const { hasSeller } = getOnlyRow(await getInsertQuery(tx).execute(values));
   if (!hasSeller) throw createDeletedAccountError();
-  await createShares(tx, sale.id, shares);
   // A solo seller learns of the sale from the response; NOTIFY would serialize the commits.
   if (shares.length > 1) await publishSaleUpdate(tx, sale.id);
   return { sale, share };

@@ -57,8 +57,8 @@ export function toSaleSummary(
   { readerId, locale, now, coverPhotos }: ViewContext,
 ) {
   return {
-    ...sale,
     visibility: canReadCustomer ? ('full' as const) : ('share_only' as const),
+    ...sale,
     state: getEffectiveState(sale, now),
     productName: product.name[locale],
     category: product.category,
@@ -72,11 +72,11 @@ export function toSaleSummary(
 
 export function toSaleDetail(row: SaleRow, context: ViewContext, history: SaleHistory) {
   return {
-    ...toSaleSummary(row, context),
-    ...history,
     meetingPoint: row.product.meetingPoint[context.locale],
     customerProductName: row.product.name[row.sale.customerLocale],
     paymentLinkUrl: buildPaymentLinkUrl(context.config, row.sale),
+    ...toSaleSummary(row, context),
+    ...history,
   };
 }
 export type SaleDetail = ReturnType<typeof toSaleDetail>;
