@@ -41,3 +41,13 @@ test('sign-in', async ({ app, server, capture }) => {
   await app.getButton(app.translate('common.retry')).click();
   await expect(app.page.getByRole('tablist')).toBeVisible();
 });
+
+test('the crash screen', async ({ app, server, capture }) => {
+  await app.open(await createTestPartner(server, { locale: app.locale }));
+  await app.page.route(`${server.url}/sales?*`, (route) =>
+    route.fulfill({ json: { items: [null] }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await app.openTab('Sales');
+  await expect(app.getText(app.translate('common.crashTitle'))).toBeVisible();
+  await capture('crash');
+});
