@@ -1,7 +1,7 @@
 import type { ParseResult } from './input.ts';
 import { normalizeIdentifier } from './text.ts';
 
-export const CLABE_LENGTH = 18;
+const CLABE_LENGTH = 18;
 export const BANK_CODE_LENGTH = 3;
 
 const CARD_NUMBER_LENGTH = 16;

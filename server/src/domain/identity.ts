@@ -4,7 +4,7 @@ import { normalizeIdentifier } from './text.ts';
 /** Recorded with each consent. Change it whenever the notice's text changes. */
 export const PRIVACY_NOTICE_VERSION = '2027-01-10';
 
-export const CURP_LENGTH = 18;
+const CURP_LENGTH = 18;
 export const MINIMUM_AGE = 18;
 
 const CURP_PATTERN = /^[A-Z]{4}\d{6}[HMX][A-Z]{5}[A-Z\d]\d$/;

@@ -5,7 +5,7 @@ export type ParseResult<Value = string> = { value: Value } | { errorCode: string
 export type Parser<Value = string> = (input: string) => ParseResult<Value>;
 
 export const MAX_NAME_LENGTH = 120;
-export const MAX_EMAIL_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 export const MAX_SEARCH_LENGTH = 100;
 
 const EMAIL_PATTERN =

@@ -18,7 +18,7 @@ import { createTestDatabase, deleteAllRows } from './test-database.ts';
 import { startTestInbox } from './test-inbox.ts';
 
 /** Monday 11 January 2027, 09:41 in Cancún. */
-export const TEST_START_TIME = new Date('2027-01-11T14:41:00Z');
+const TEST_START_TIME = new Date('2027-01-11T14:41:00Z');
 
 /** The real app on its own database, with a movable clock. Jobs run only when a test asks. */
 export async function startTestServer(options: AppOptions & { databaseUrl?: string } = {}) {

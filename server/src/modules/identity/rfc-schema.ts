@@ -9,7 +9,7 @@ const validateRfc: typeof validateRfcModule.default = createRequire(import.meta.
   'validate-rfc',
 );
 
-export function parseRfc(input: string): ParseResult {
+function parseRfc(input: string): ParseResult {
   const result = parseRfcFormat(input);
   if ('errorCode' in result) return result;
   const { isValid } = validateRfc(result.value, { omitVerificationDigit: true });
