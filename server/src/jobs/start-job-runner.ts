@@ -21,6 +21,9 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
     pgPool: pool,
     taskList: Object.fromEntries(taskEntries),
     noHandleSignals: true,
+    // Without batching, the worker does not await the statement that releases a job: its failure
+    // would crash the process, and neither `stop` nor `runOnce` would wait for it.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (level, message) => {
       logger[level === 'error' || level === 'warning' ? 'warn' : 'debug'](message);
     }),
@@ -34,9 +37,6 @@ function startRunner(dependencies: Dependencies): Promise<Runner> {
   return run({
     ...createRunnerOptions(dependencies),
     concurrency: 5,
-    // Without batching, the worker does not await the statement that releases a job: its failure
-    // would crash the process, and `stop` would not wait for it.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(cronItems),
   });
 }
