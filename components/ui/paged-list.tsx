@@ -1,13 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, spacing } from '@/constants/theme';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
 import { type GroupedRow, groupRows } from '@/utils/group-rows';
-import { Button } from './button';
+import { NextPageButton, type NextPageQuery } from './next-page-button';
 import { OfflineBanner } from './offline-banner';
 import { type PlaceholderQuery, QueryPlaceholder } from './query-placeholder';
 import { ScreenScrollView } from './screen';
@@ -15,15 +14,10 @@ import { Column } from './stack';
 import { Text } from './text';
 
 /** An infinite query whose `select` is `joinPages`. */
-interface PagedQuery<Item> extends PlaceholderQuery {
+interface PagedQuery<Item> extends PlaceholderQuery, NextPageQuery {
   data: Item[] | undefined;
   dataUpdatedAt: number;
   isRefetchError: boolean;
-  isFetching: boolean;
-  hasNextPage: boolean;
-  isFetchingNextPage: boolean;
-  isFetchNextPageError: boolean;
-  fetchNextPage(): unknown;
 }
 
 interface PagedListProps<Item> {
@@ -59,7 +53,6 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   onRefresh,
 }: PagedListProps<Item>) {
-  const { t } = useTranslation();
   const paddingBottom = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh ?? query.refetch);
   const listRef = useRef<FlashListRef<GroupedRow<Item>>>(null);
@@ -115,20 +108,7 @@ export function PagedList<Item extends { id: string }>({
           {header}
         </Column>
       }
-      ListFooterComponent={
-        <>
-          {query.isFetchingNextPage && (
-            <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.primary} />
-          )}
-          {query.hasNextPage && !query.isFetchingNextPage && (
-            <Button
-              variant="text"
-              label={t(query.isFetchNextPageError ? 'common.retry' : 'common.showMore')}
-              onPress={loadNextPage}
-            />
-          )}
-        </>
-      }
+      ListFooterComponent={<NextPageButton query={query} />}
     />
   );
 }
