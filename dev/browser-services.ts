@@ -20,6 +20,9 @@ export function createBrowserServices(
       await Clipboard.setStringAsync(message);
       showToast({ title: 'Share sheet (copied instead)', message });
     },
+    // The picker's file input needs no permission, so only a camera that is blocked counts.
+    requestCameraPermission: async () =>
+      (await navigator.permissions.query({ name: 'camera' })).state !== 'denied',
     createUploadPart: async (uri, fileName) =>
       new File([await (await fetch(uri)).blob()], fileName, { type: 'image/jpeg' }),
     subscribeToConnectivity(listener) {

@@ -44,6 +44,8 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   /** Opens the system share sheet. */
   shareText(message: string): Promise<void>;
+  /** Shows the system's prompt if it may still ask. Resolves to whether the camera is allowed. */
+  requestCameraPermission(): Promise<boolean>;
   /** Turns a local JPEG into a value for `FormData.append`. */
   createUploadPart(uri: string, fileName: string): Promise<Blob>;
   /** Calls `listener` now and on each change. Returns the function that unsubscribes. */

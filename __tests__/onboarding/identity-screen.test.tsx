@@ -10,7 +10,6 @@ import { createUser, getCurrentRoute, renderScreen } from '../support/render';
 
 jest.mock('expo-image-picker', () => ({
   CameraType: { front: 'front', back: 'back' },
-  requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -37,16 +36,11 @@ beforeEach(() => {
   jest
     .mocked(ImagePicker.launchCameraAsync)
     .mockResolvedValue({ canceled: false, assets: [asset] });
-  setCameraPermission(true);
   const saveAsync = async ({ format }: { format: string }) => ({ uri: `file:///photo.${format}` });
   jest
     .mocked(ImageManipulator.manipulate)
     .mockReturnValue({ resize: resizeImage, renderAsync: async () => ({ saveAsync }) } as never);
 });
-
-function setCameraPermission(granted: boolean) {
-  jest.mocked(ImagePicker.requestCameraPermissionsAsync).mockResolvedValue({ granted } as never);
-}
 
 const renderIdentity = (me: Partial<User> = { kycState: 'none' }) =>
   renderScreen(IdentityScreen, { me });
@@ -168,8 +162,8 @@ describe('picking a photo', () => {
   });
 
   it('leads to Settings when the camera permission is denied', async () => {
-    setCameraPermission(false);
-    await renderIdentity();
+    const { services } = await renderIdentity();
+    services.requestCameraPermission.mockResolvedValue(false);
     await pickPhoto('Selfie', 'Take a photo');
     await pressButton('Open Settings');
     expect(Linking.openSettings).toHaveBeenCalled();

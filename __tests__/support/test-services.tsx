@@ -31,6 +31,7 @@ export function createTestServices(initialTokens: Tokens | null = null) {
     MapView: TestMapView,
     DatePicker: TestDatePicker,
     shareText: jest.fn(async (_message: string) => undefined),
+    requestCameraPermission: jest.fn(async () => true),
     createUploadPart: jest.fn(async (uri: string) => new Blob([uri])),
     subscribeToConnectivity(listener: (isOnline: boolean) => void) {
       listener(onlineManager.isOnline());

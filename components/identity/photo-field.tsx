@@ -8,6 +8,7 @@ import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useServices } from '@/services/services';
 import type { KycPhotoName } from '@/store/api/identity';
 import { PhotoTile } from './photo-tile';
 import { type PhotoSource, pickPhoto } from './pick-photo';
@@ -15,6 +16,7 @@ import { type PhotoSource, pickPhoto } from './pick-photo';
 /** Bound to the enclosing `form.AppField`. A failed pick keeps the previous photo. */
 export function PhotoField({ photoName }: { photoName: KycPhotoName }) {
   const { t } = useTranslation();
+  const { requestCameraPermission } = useServices();
   const field = useFieldContext<string>();
   const [openSheet, setOpenSheet] = useState<'source' | 'permission' | null>(null);
   const [isPicking, setPicking] = useState(false);
@@ -24,11 +26,14 @@ export function PhotoField({ photoName }: { photoName: KycPhotoName }) {
 
   async function pickFrom(source: PhotoSource) {
     closeSheet();
+    if (source === 'camera' && !(await requestCameraPermission())) {
+      setOpenSheet('permission');
+      return;
+    }
     setPicking(true);
     const result = await pickPhoto(source, photoName);
     setPicking(false);
     if (result.status === 'picked') field.handleChange(result.uri);
-    else if (result.status === 'camera_denied') setOpenSheet('permission');
     else if (result.status === 'camera_failed') showError(t('identity.cameraFailed'));
     else if (result.status === 'invalid_image') showError(t('fieldErrors.invalid_image'));
   }

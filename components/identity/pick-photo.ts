@@ -9,8 +9,7 @@ const JPEG_QUALITY = 0.8;
 export type PhotoSource = 'camera' | 'library';
 
 type PickResult =
-  | { status: 'picked'; uri: string }
-  | { status: 'cancelled' | 'camera_denied' | 'camera_failed' | 'invalid_image' };
+  { status: 'picked'; uri: string } | { status: 'cancelled' | 'camera_failed' | 'invalid_image' };
 
 /** The server cannot decode HEIC, and a camera's full size would make the upload slow. */
 async function convertToJpeg({ uri, width, height }: ImagePicker.ImagePickerAsset) {
@@ -25,7 +24,6 @@ async function convertToJpeg({ uri, width, height }: ImagePicker.ImagePickerAsse
 async function launchPicker(source: PhotoSource, photoName: KycPhotoName) {
   // The system's photo picker needs no permission.
   if (source === 'library') return ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' });
-  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) return 'camera_denied';
   const { front, back } = ImagePicker.CameraType;
   return ImagePicker.launchCameraAsync({ cameraType: photoName === 'selfie' ? front : back });
 }
@@ -33,7 +31,6 @@ async function launchPicker(source: PhotoSource, photoName: KycPhotoName) {
 export async function pickPhoto(source: PhotoSource, photoName: KycPhotoName): Promise<PickResult> {
   try {
     const result = await launchPicker(source, photoName);
-    if (result === 'camera_denied') return { status: result };
     const asset = result.assets?.[0];
     return asset ? { status: 'picked', uri: await convertToJpeg(asset) } : { status: 'cancelled' };
   } catch (error) {

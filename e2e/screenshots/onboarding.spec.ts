@@ -76,6 +76,19 @@ test('the three steps', async ({ app, server, capture }) => {
   await capture('identity-uploading');
 });
 
+test.describe('with every permission denied', () => {
+  test.use({ permissions: [] });
+
+  test('the camera', async ({ app, server, capture }) => {
+    await app.open(await createTestPartner(server, { locale: app.locale, kycState: 'none' }));
+    await app.navigate('Identity');
+    await app.getButton(app.translate('identity.selfie.label')).click();
+    await app.getButton(app.translate('identity.takePhoto')).click();
+    await app.getText(app.translate('identity.cameraDeniedTitle')).waitFor();
+    await capture('identity-camera-denied');
+  });
+});
+
 test('identity states', async ({ app, server, capture }) => {
   const operator = await createTestOperator(server);
   const partner = await createTestApplicant(server, { locale: app.locale, partnerType: 'driver' });

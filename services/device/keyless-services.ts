@@ -1,5 +1,6 @@
 import { Share } from 'react-native';
 import type { Services } from '../services';
+import { requestCameraPermission } from './camera-permission';
 import { createConnectivitySubscriber } from './connectivity';
 import { NativeDatePicker } from './native-date-picker';
 import { secureTokenStorage } from './secure-token-storage';
@@ -10,6 +11,7 @@ export function createKeylessServices(apiUrl: string): Omit<Services, 'crashRepo
     apiUrl,
     tokenStorage: secureTokenStorage,
     DatePicker: NativeDatePicker,
+    requestCameraPermission,
     subscribeToConnectivity: createConnectivitySubscriber(apiUrl),
     async shareText(message) {
       await Share.share({ message });
