@@ -1,5 +1,5 @@
 import { formatMoney } from '@domain/money';
-import { Text, type TextProps } from './text';
+import { NATURAL_LINE_HEIGHT, Text, type TextProps } from './text';
 
 /** A total with its currency: `$3,000 MXN`. It shrinks instead of wrapping. */
 export function Amount({
@@ -11,7 +11,7 @@ export function Amount({
   return (
     <Text variant={variant} color={color} numberOfLines={1} adjustsFontSizeToFit {...props}>
       {`${formatMoney(amountMxn)} `}
-      <Text variant="caption" color={color ?? 'textSecondary'}>
+      <Text variant="caption" color={color ?? 'textSecondary'} style={NATURAL_LINE_HEIGHT}>
         MXN
       </Text>
     </Text>

@@ -10,6 +10,12 @@ import {
 
 export const MAX_FONT_SCALE = 1.6;
 
+/**
+ * iOS shrinks the font of an `adjustsFontSizeToFit` text but not its `lineHeight`, so a frame that
+ * rounding left a fraction shorter than the line would shrink the font to the minimum of 4 points.
+ */
+export const NATURAL_LINE_HEIGHT = { lineHeight: undefined, includeFontPadding: false };
+
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -35,6 +41,7 @@ export function Text({
         typography[variant],
         { color: colors[color], textAlign: align },
         weight && { fontFamily: fonts[weight] },
+        props.adjustsFontSizeToFit && NATURAL_LINE_HEIGHT,
         style,
       ]}
     />
