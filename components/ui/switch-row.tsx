@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { Platform, StyleSheet, Switch } from 'react-native';
 import { colors } from '@/constants/theme';
 import { ListRow, type ListRowProps } from './list-row';
 
@@ -7,7 +7,16 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
   onChange: (isOn: boolean) => void;
 }
 
-const TRACK_COLORS = { true: colors.primary, false: colors.inputBorder };
+/** iOS colours the track around a white thumb; Android and the browser colour the thumb. */
+function getSwitchColors(isOn: boolean) {
+  if (Platform.OS === 'ios') return { trackColor: { true: colors.primary } };
+  return {
+    trackColor: { true: colors.primaryBorder, false: colors.inputBorder },
+    thumbColor: isOn ? colors.primary : colors.background,
+    // react-native-web ignores `thumbColor` while the switch is on.
+    activeThumbColor: colors.primary,
+  };
+}
 
 export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps) {
   return (
@@ -19,10 +28,13 @@ export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps) {
           accessibilityLabel={row.title}
           value={isOn}
           onValueChange={onChange}
-          trackColor={TRACK_COLORS}
-          thumbColor={colors.background}
+          {...getSwitchColors(isOn)}
+          style={styles.switch}
         />
       }
     />
   );
 }
+
+// On iOS, Switch defaults to `alignSelf: 'flex-start'`, the top of the row.
+const styles = StyleSheet.create({ switch: { alignSelf: 'center' } });
