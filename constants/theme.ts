@@ -24,6 +24,8 @@ export const colors = {
   counter: '#D63900',
   black: '#000000',
   transparent: 'rgba(0, 0, 0, 0)',
+  /** Starts a gradient to `background`; one from `transparent` passes through grey on a phone. */
+  transparentBackground: 'rgba(255, 255, 255, 0)',
   /** Under text on a photo. */
   scrim: 'rgba(8, 15, 30, 0.85)',
   scrimLight: 'rgba(8, 15, 30, 0.45)',

@@ -30,6 +30,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop
       {...props}
+      style={[props.style, styles.backdrop]}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessible={false}
@@ -101,6 +102,7 @@ export function SheetFrame({
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
