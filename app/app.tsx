@@ -8,6 +8,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import type { Services } from '@/services/services';
+import { reportError } from '@/store/report-error';
 import { startStore } from '@/store/start-store';
 import { AppProviders } from './app-providers';
 import { RootNavigator } from './navigation/root-navigator';
@@ -37,14 +38,21 @@ export function App({ services }: { services: Services }) {
   }, [services]);
 
   useEffect(() => {
+    if (fontError) reportError(fontError);
+  }, [fontError]);
+
+  useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
   if (!isReady) return null;
   return (
-    <AppProviders services={services}>
+    <>
+      {/* Outside the error boundary, so that the crash screen keeps dark status bar icons. */}
       <StatusBar style="dark" />
-      <RootNavigator link={link} />
-    </AppProviders>
+      <AppProviders services={services}>
+        <RootNavigator link={link} />
+      </AppProviders>
+    </>
   );
 }
