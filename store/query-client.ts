@@ -13,23 +13,36 @@ import { reportError } from './report-error';
 declare module '@tanstack/react-query' {
   interface Register {
     queryMeta: { isPersisted?: boolean };
-    /** With `hasInlineError` the caller shows the failure; otherwise a toast does. */
-    mutationMeta: { hasInlineError?: boolean };
+    mutationMeta: {
+      /** The calling component shows the failure while it is mounted; otherwise a toast does. */
+      hasInlineError?: boolean;
+      /** The partner did not ask for the write, so nothing shows its failure. */
+      isSilent?: boolean;
+    };
   }
 }
 
 /** Spread into a query's options to keep its data on disk. Never use it for identity or bank data. */
 export const PERSISTED = { meta: { isPersisted: true }, gcTime: Infinity } as const;
 
+/** Mutations whose screen or sheet closed, so that it can no longer show their failure. */
+const unobservedMutations = new WeakSet<object>();
+
+const mutationCache = new MutationCache({
+  onError(error, _variables, _result, mutation) {
+    reportError(error);
+    const isShownInline = mutation.meta?.hasInlineError && !unobservedMutations.has(mutation);
+    if (isShownInline || mutation.meta?.isSilent) return;
+    showToast({ tone: 'danger', title: getErrorMessage(error) });
+  },
+});
+mutationCache.subscribe((event) => {
+  if (event.type === 'observerRemoved') unobservedMutations.add(event.mutation);
+});
+
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({ onError: reportError }),
-  mutationCache: new MutationCache({
-    onError(error, _variables, _result, mutation) {
-      reportError(error);
-      if (!mutation.meta?.hasInlineError)
-        showToast({ tone: 'danger', title: getErrorMessage(error) });
-    },
-  }),
+  mutationCache,
   defaultOptions: {
     queries: {
       staleTime: 15_000,

@@ -22,6 +22,6 @@ export function useRecordGettingStartedAction({ hasErrorToast = false } = {}) {
       api.post('/getting-started/actions', { body: { action } }),
     onSuccess: (progress) =>
       queryClient.setQueryData(gettingStartedQueryOptions.queryKey, progress),
-    meta: { hasInlineError: !hasErrorToast },
+    meta: { isSilent: !hasErrorToast },
   });
 }

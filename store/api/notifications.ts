@@ -38,7 +38,7 @@ export function useMarkNotificationRead() {
   return useMutation({
     mutationFn: (id: string) => api.post('/notifications/{id}/read', { path: { id } }),
     onSuccess: refreshNotifications,
-    meta: { hasInlineError: true },
+    meta: { isSilent: true },
   });
 }
 
