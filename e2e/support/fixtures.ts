@@ -25,6 +25,15 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
+/** Playwright reveals a control in a rising sheet by scrolling its clipped container; a finger cannot. */
+function resetClippedScrollOffsets(): void {
+  for (const element of document.querySelectorAll('div')) {
+    if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') {
+      element.scrollTop = 0;
+    }
+  }
+}
+
 export const test = base.extend<TestFixtures, { workerServer: TestServer }>({
   workerServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern
@@ -48,6 +57,7 @@ export const test = base.extend<TestFixtures, { workerServer: TestServer }>({
   async capture({ app }, use) {
     await use(async (name, { page = app.page, fullPage } = {}) => {
       await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.evaluate(resetClippedScrollOffsets);
       await page.screenshot({
         path: `${SCREENSHOT_DIRECTORY}/${app.locale}/${name}.png`,
         fullPage,
