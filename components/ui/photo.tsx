@@ -25,6 +25,8 @@ export function Photo({ photo, size = 'card', contentFit = 'cover', style }: Pho
           placeholderContentFit={contentFit}
           contentFit={contentFit}
           transition={200}
+          // The default skips the memory cache, so a recycled row would decode its photo again.
+          cachePolicy="memory-disk"
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />
