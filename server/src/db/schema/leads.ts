@@ -24,6 +24,8 @@ export const leads = pgTable(
     partySize: integer().notNull(),
     searchText: text().notNull().default(''),
     source: text({ enum: LEAD_SOURCES }).notNull(),
+    /** The privacy notice that the traveller accepted on the inquiry form, at `createdAt`. */
+    privacyNoticeVersion: text(),
     state: text({ enum: LEAD_STATES }).notNull(),
     lostReason: text(),
     followUpAt: instantColumn(),

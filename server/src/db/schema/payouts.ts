@@ -103,16 +103,21 @@ export const payoutAttempts = pgTable(
   ],
 );
 
+/** What a share and an adjustment have in common: a sale and the partner who is owed. */
+const lineColumns = () => ({
+  id: idColumn(),
+  saleId: uuid()
+    .notNull()
+    .references(() => sales.id),
+  userId: uuid()
+    .notNull()
+    .references(() => users.id),
+});
+
 export const commissionShares = pgTable(
   'commission_shares',
   {
-    id: idColumn(),
-    saleId: uuid()
-      .notNull()
-      .references(() => sales.id),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    ...lineColumns(),
     percent: integer().notNull(),
     amountMxn: integer().notNull(),
     /** The sale's check-in time. A refund before the share is exported clears it. */
@@ -139,13 +144,7 @@ export const commissionShares = pgTable(
 export const payoutAdjustments = pgTable(
   'payout_adjustments',
   {
-    id: idColumn(),
-    saleId: uuid()
-      .notNull()
-      .references(() => sales.id),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id),
+    ...lineColumns(),
     amountMxn: integer().notNull(),
     payoutId: uuid().references(() => payouts.id, { onDelete: 'set null' }),
     createdAt: instantColumn().notNull(),

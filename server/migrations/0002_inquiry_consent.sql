@@ -1,0 +1,1 @@
+ALTER TABLE "leads" ADD COLUMN "privacy_notice_version" text;
