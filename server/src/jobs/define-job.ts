@@ -5,6 +5,8 @@ import type { Dependencies } from '../dependencies.ts';
 /** A queued job's name and payload type. A payload holds ids, never personal data. */
 export interface Job<Payload> {
   name: string;
+  /** Of the jobs that are due, those with a lower value run first. */
+  priority: number;
   /** Jobs with equal keys collapse into one while they wait. */
   getKey(payload: Payload): string;
 }
@@ -19,8 +21,9 @@ export interface Task {
 export function defineJob<Payload>(
   name: string,
   getId: (payload: Payload) => string,
+  { priority = 0 } = {},
 ): Job<Payload> {
-  return { name, getKey: (payload) => `${name}:${getId(payload)}` };
+  return { name, priority, getKey: (payload) => `${name}:${getId(payload)}` };
 }
 
 /** A task that throws is retried with exponential backoff, so `run` must be idempotent. */
@@ -49,6 +52,7 @@ export async function enqueueJobs<Payload>(
   const specs = payloads.map((payload) => ({
     identifier: job.name,
     payload,
+    priority: job.priority,
     job_key: job.getKey(payload),
   }));
   await db.execute(sql`

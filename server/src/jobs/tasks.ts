@@ -6,7 +6,8 @@ import { payoutProfileTasks } from '../modules/payout-profiles/tasks.ts';
 import { payoutTasks } from '../modules/payouts/tasks.ts';
 import { saleTasks } from '../modules/sales/tasks.ts';
 import { teamTasks } from '../modules/teams/tasks.ts';
-import type { Task } from './define-job.ts';
+import { defineScheduledTask, type Task } from './define-job.ts';
+import { unlockAbandonedJobs } from './unlock-abandoned-jobs.ts';
 
 export const tasks: Task[] = [
   ...accountTasks,
@@ -17,4 +18,5 @@ export const tasks: Task[] = [
   ...payoutTasks,
   ...saleTasks,
   ...teamTasks,
+  defineScheduledTask('unlock_abandoned_jobs', '*/5 * * * *', unlockAbandonedJobs),
 ];

@@ -22,8 +22,6 @@ import { useTestServer } from '../support/use-test-server.ts';
 const server = await useTestServer();
 const { config, logger, eventListener, mailer, pool } = server.dependencies;
 
-const POLL_OPTIONS = { timeout: 20_000 };
-
 async function loseConnections(): Promise<void> {
   await Promise.all([once(eventListener, 'reconnect'), terminateConnections(server)]);
 }
@@ -42,7 +40,7 @@ describe('after every database connection is terminated', () => {
     const { events } = await connectTestSocket(server, partner.sessionToken);
     const event = { type: 'sale.updated', id: crypto.randomUUID() } as const;
     await publishEvents(server.db, [{ ...event, userId: partner.id }]);
-    await expect.poll(() => events, POLL_OPTIONS).toEqual([event]);
+    await expect.poll(() => events).toEqual([event]);
   });
 });
 
@@ -64,14 +62,12 @@ describe('the job runner', () => {
     await pool.query(`
       select pg_terminate_backend(pid) from pg_stat_activity
       where datname = current_database() and wait_event_type = 'Lock'`);
-    await expect
-      .poll(() => server.logLines.join(), POLL_OPTIONS)
-      .toContain('Failed to complete jobs');
+    await expect.poll(() => server.logLines.join()).toContain('Failed to complete jobs');
     lockingClient.release(true);
 
     const sale = await createPaidTestSale(server, partner);
     await expect
-      .poll(async () => (await readPaymentStatus(server, sale)).deliveryState, POLL_OPTIONS)
+      .poll(async () => (await readPaymentStatus(server, sale)).deliveryState)
       .toBe('sent');
   });
 });
