@@ -63,7 +63,15 @@ export const sales = pgTable(
       .where(sql`${table.teamId} is not null`),
     index().on(table.createdAt, table.id),
     index().on(table.state, table.createdAt, table.id),
-    index().on(table.date, table.state),
+    // Has every column that summing a day's seats reads, so that the scan can skip the table.
+    index('sales_date_seats_index').on(
+      table.date,
+      table.state,
+      table.productId,
+      table.slot,
+      table.adults,
+      table.children,
+    ),
     index().on(table.productId, table.date, table.slot),
     index()
       .on(table.intentSyncDueAt)
