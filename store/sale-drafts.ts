@@ -1,3 +1,4 @@
+import type { Departure } from '@domain/availability';
 import { DAY_MS } from '@domain/calendar';
 import type { Party } from '@domain/commission';
 import type { Locale } from '@domain/locale';
@@ -5,9 +6,8 @@ import type { PhoneInput } from '@/utils/phone';
 import { definePartnerValue } from './partner-values';
 
 export interface SaleFormValues {
-  /** Both are empty until the availability is known. */
-  date: string;
-  slot: string;
+  /** Null until the availability is known. */
+  departure: Departure | null;
   party: Party;
   customerName: string;
   customerPhone: PhoneInput;

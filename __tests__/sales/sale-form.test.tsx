@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { NewSaleScreen } from '@/app/sales/new-sale-screen';
+import { invalidateQueryRoots } from '@/store/query-client';
 import { createProduct, mockCatalog } from '../catalog/catalog-fixtures';
 import { createPage, getRequestBodies, mockApi } from '../support/mock-api';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
@@ -13,13 +14,18 @@ const AVAILABILITY = [
   { date: LATER_DATE, slot: '09:00', remainingSeatCount: null },
 ];
 
+const CUTOFF_PASSED = {
+  code: 'validation_failed',
+  fieldErrors: [{ path: 'slot', code: 'cutoff_passed', message: '' }],
+};
+
 async function openForm({ product = {}, me = {}, prefill = {} } = {}) {
   mockCatalog([createProduct(product)], { availability: AVAILABILITY });
   mockApi.onGet('/leads').reply(200, createPage([]));
   await renderScreen(NewSaleScreen, {
     params: { productId: 'product-1', prefill },
     me,
-    routeNames: ['Sale'],
+    routeNames: ['Sale', 'ProductPicker'],
   });
   await screen.findByRole('button', { name: 'Choose a date' });
 }
@@ -34,6 +40,7 @@ async function submitForm({ phone = '+1 212 555 0123' } = {}) {
   await pressButton('Create payment link');
 }
 
+const waitForCreatedSale = () => waitFor(() => expect(getCurrentRoute()?.name).toBe('Sale'));
 const getSentSales = () => getRequestBodies('post', '/sales');
 const getSentKeys = () => mockApi.history.post.map((request) => request.headers['idempotency-key']);
 
@@ -63,6 +70,7 @@ describe('the amounts', () => {
     mockApi.onPost('/sales').reply(201, createSale());
     await submitForm();
     await pressButton('Create with these amounts');
+    await waitForCreatedSale();
     expect(getSentSales()[1]).toMatchObject({
       expectedTotalMxn: 330_000,
       expectedShareMxn: 33_000,
@@ -88,12 +96,33 @@ describe('the departure', () => {
     expect(screen.getByRole('radio', { name: '09:00' })).toBeChecked();
   });
 
+  it('explains a departure that the server refuses', async () => {
+    await openForm();
+    mockApi.onPost('/sales').reply(422, CUTOFF_PASSED);
+    await submitForm();
+    expect(await screen.findByText(/Booking for that time has closed/)).toBeOnTheScreen();
+  });
+
+  it('submits another departure after a refused one', async () => {
+    await openForm();
+    mockApi.onPost('/sales').replyOnce(422, CUTOFF_PASSED);
+    mockApi.onPost('/sales').reply(201, createSale());
+    await submitForm();
+    await screen.findByText(/Booking for that time has closed/);
+    await pressButton('Choose a date');
+    fireEvent.changeText(screen.getByTestId('picker-input'), LATER_DATE);
+    await pressButton('Create payment link');
+    await waitForCreatedSale();
+    expect(getSentSales()[1]).toMatchObject({ date: LATER_DATE });
+  });
+
   it('takes a date from the picker', async () => {
     await openForm();
     mockApi.onPost('/sales').reply(201, createSale());
     await pressButton('Choose a date');
     fireEvent.changeText(screen.getByTestId('picker-input'), LATER_DATE);
     await submitForm();
+    await waitForCreatedSale();
     expect(getSentSales()).toMatchObject([{ date: LATER_DATE, slot: '09:00' }]);
   });
 });
@@ -112,6 +141,7 @@ describe('the customer', () => {
     fireEvent.changeText(await screen.findByLabelText('Country or code'), 'mexico');
     await userEvent.press(screen.getByRole('radio', { name: /Mexico/ }));
     await submitForm({ phone: '044 984 765 4321' });
+    await waitForCreatedSale();
     expect(getSentSales()).toMatchObject([
       { customerPhone: '+529847654321', customerLocale: 'es' },
     ]);
@@ -123,6 +153,14 @@ describe('the customer', () => {
   ])('gives a %s %i flight number fields', async (category, fieldCount) => {
     await openForm({ product: { category } });
     expect(screen.queryAllByLabelText('Flight number (optional)')).toHaveLength(fieldCount);
+  });
+
+  it('sends no prefilled flight number for a product that is not a transfer', async () => {
+    await openForm({ prefill: { flightNumber: 'AA1234' } });
+    mockApi.onPost('/sales').reply(201, createSale());
+    await submitForm();
+    await waitForCreatedSale();
+    expect(getSentSales()).toMatchObject([{ flightNumber: '' }]);
   });
 
   it("shows the server's field error and keeps the input", async () => {
@@ -142,6 +180,58 @@ describe('the customer', () => {
   });
 });
 
+describe('the draft', () => {
+  async function reopenForm() {
+    screen.unmount();
+    await openForm();
+  }
+
+  beforeEach(async () => {
+    await openForm();
+    typeInto('Customer name', 'Emily Carter');
+  });
+
+  it('restores the typed text', async () => {
+    await reopenForm();
+    expect(screen.getByLabelText('Customer name')).toHaveDisplayValue('Emily Carter');
+  });
+
+  it('restores a party that was changed after the last keystroke', async () => {
+    await pressButton('Decrease: Adults');
+    await reopenForm();
+    expect(screen.getByText('$1,500 MXN')).toBeOnTheScreen();
+  });
+
+  it('restores a departure that was changed after the last keystroke', async () => {
+    await pressButton('Choose a date');
+    fireEvent.changeText(screen.getByTestId('picker-input'), LATER_DATE);
+    await reopenForm();
+    expect(screen.getByRole('radio', { name: '09:00' })).toBeChecked();
+  });
+
+  it('restores a language that was changed after the last keystroke', async () => {
+    await userEvent.press(screen.getByRole('radio', { name: 'Spanish' }));
+    await reopenForm();
+    expect(screen.getByRole('radio', { name: 'Spanish' })).toBeChecked();
+  });
+
+  it('moves to the product picker when its product is withdrawn', async () => {
+    mockCatalog([]);
+    await act(() => invalidateQueryRoots('catalog'));
+    await pressButton('Choose another experience');
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'ProductPicker',
+      params: { prefill: { customerName: 'Emily Carter', adults: 2, date: FIRST_DATE } },
+    });
+  });
+
+  it('is emptied by "Start over"', async () => {
+    await reopenForm();
+    await pressButton('Start over');
+    expect(await screen.findByLabelText('Customer name')).toHaveDisplayValue('');
+  });
+});
+
 describe('submitting', () => {
   it('opens the created sale', async () => {
     await openForm();
@@ -154,10 +244,12 @@ describe('submitting', () => {
 
   it('repeats the idempotency key after a timeout', async () => {
     await openForm();
-    mockApi.onPost('/sales').timeout();
+    mockApi.onPost('/sales').timeoutOnce();
+    mockApi.onPost('/sales').reply(201, createSale());
     await submitForm();
     await screen.findByText(/We got no answer/);
     await pressButton('Create payment link');
+    await waitForCreatedSale();
     const [firstKey] = getSentKeys();
     expect(getSentKeys()).toEqual([firstKey, firstKey]);
   });

@@ -1,11 +1,11 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
 import { PaymentQrScreen } from '@/app/sales/payment-qr-screen';
 import { SaleScreen } from '@/app/sales/sale-screen';
 import { getRequestBodies, mockApi } from '../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../support/render';
-import { createSale } from './sale-fixtures';
+import { createSale, getDateFromToday } from './sale-fixtures';
 
 const PAID = {
   state: 'paid',
@@ -38,7 +38,9 @@ describe('a sale that awaits payment', () => {
     await openSale();
     Linking.openURL.mockRejectedValue(new Error('No activity found'));
     await pressButton('Send via WhatsApp');
-    expect(Clipboard.setStringAsync).toHaveBeenCalledWith(expect.stringContaining('/pay/token'));
+    await waitFor(() =>
+      expect(Clipboard.setStringAsync).toHaveBeenCalledWith(expect.stringContaining('/pay/token')),
+    );
   });
 
   it('shares the link through the system sheet', async () => {
@@ -99,9 +101,18 @@ describe('a paid sale', () => {
     await pressButton(/The voucher didn’t arrive/);
     fireEvent.changeText(await screen.findByLabelText('Email'), 'emily.carter@example.com');
     await pressButton('Send voucher');
+    await screen.findByText('The voucher is on its way');
     expect(getRequestBodies('post', '/sales/sale-1/voucher/resend')).toEqual([
       { customerEmail: 'emily.carter@example.com' },
     ]);
+  });
+
+  it('reports a missing check-in once its date has passed', async () => {
+    await openSale({ ...PAID, date: getDateFromToday(-1) });
+    mockApi.onPost('/sales/sale-1/missing-check-in-report').reply(200, {});
+    await pressButton('Report missing check-in');
+    await pressButton('Yes, send report');
+    expect(await screen.findByText('Report sent')).toBeOnTheScreen();
   });
 
   it('requests a change from support with the booking code', async () => {
@@ -118,4 +129,15 @@ describe('a paid sale', () => {
       params: { prefill: { customerPhone: '+12125550123' } },
     });
   });
+});
+
+it.each([
+  ['paid', 'awaiting_check_in', /paid on the Friday of the week after check-in/],
+  ['checked_in', 'scheduled', /is paid on Friday 22 Jan/],
+  ['checked_in', 'held', /Add your CLABE to receive this commission/],
+  ['no_show', 'no_show', /No commission: the customer didn’t show up/],
+  ['refunded', 'reversed', /deducted from a later payout/],
+])('explains the commission of a %s sale with status %s', async (state, status, expectedText) => {
+  await openSale({ state, commissionStatus: { status, payoutId: null, payDate: '2027-01-22' } });
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

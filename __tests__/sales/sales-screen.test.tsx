@@ -1,10 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { SalesScreen } from '@/app/sales/sales-screen';
 import { createPage, mockApi } from '../support/mock-api';
-import { renderScreen } from '../support/render';
+import { renderScreen, setOnline } from '../support/render';
 import { createSale } from './sale-fixtures';
 
-const OTHER_SALE = createSale({ id: 'sale-2', customerName: 'Lucas Moreau' });
+const OTHER_SALE = createSale({ id: 'sale-2', code: 'R3W8H5NB', customerName: 'Lucas Moreau' });
 
 /** Answers OTHER_SALE to a request with the parameter `name` set to `value`, and the base sale otherwise. */
 async function openList([name, value], me = {}) {
@@ -28,6 +28,19 @@ describe('the sales list', () => {
     fireEvent.changeText(screen.getByLabelText('Customer or booking code'), ' lucas ');
     expect(await screen.findByText('Lucas Moreau')).toBeOnTheScreen();
   });
+
+  it.each(['MOREAU lúcas', 'r3w8-h5nb'])(
+    'finds %j in the cached list while offline',
+    async (text) => {
+      mockApi.onGet('/sales').reply(200, createPage([createSale(), OTHER_SALE]));
+      await renderScreen(SalesScreen);
+      await screen.findByText('Emily Carter');
+      setOnline(false);
+      fireEvent.changeText(screen.getByLabelText('Customer or booking code'), text);
+      await waitFor(() => expect(screen.queryByText('Emily Carter')).not.toBeOnTheScreen());
+      expect(screen.getByText('Lucas Moreau')).toBeOnTheScreen();
+    },
+  );
 
   it("lets a team's owner see the team's sales", async () => {
     await openList(['scope', 'team'], { isTeamOwner: true });

@@ -3,7 +3,7 @@ import { formatBookingCode } from '@domain/text';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { CommissionToggle } from '@/components/catalog/commission-toggle';
 import { SaleDetail } from '@/components/sales/sale-detail';
-import { SaleOverview } from '@/components/sales/sale-row';
+import { SaleOverview } from '@/components/sales/sale-overview';
 import { Card } from '@/components/ui/card';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';

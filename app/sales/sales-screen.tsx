@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { toCancunDate } from '@domain/calendar';
 import { SALE_STATES, type SaleState } from '@domain/sale-state';
 import { SaleRow } from '@/components/sales/sale-row';
+import { useSaleSearch } from '@/components/sales/use-sale-search';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { PagedList } from '@/components/ui/paged-list';
@@ -18,7 +19,7 @@ import { spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useMe } from '@/store/api/account';
-import { type SaleScope, type SaleSummary, useSaleCounts, useSales } from '@/store/api/sales';
+import { type SaleScope, type SaleSummary, useSaleCounts } from '@/store/api/sales';
 
 const SCOPES = ['own', 'team'] as const;
 const renderSale = (sale: SaleSummary) => <SaleRow sale={sale} />;
@@ -32,8 +33,8 @@ export function SalesScreen() {
   const [state, setState] = useState<SaleState>();
   const [searchText, setSearchText] = useState('');
   const scope = isTeamOwner ? chosenScope : 'own';
-  const q = useDebouncedValue(searchText.trim());
-  const query = useSales({ scope, state, q });
+  const debouncedSearchText = useDebouncedValue(searchText.trim());
+  const query = useSaleSearch(scope, state, debouncedSearchText);
   const countsQuery = useSaleCounts(scope);
   const counts: Partial<Record<SaleState, number>> = countsQuery.data ?? {};
   const getHeading = useCallback(
@@ -47,7 +48,7 @@ export function SalesScreen() {
   }
 
   const emptyState =
-    state || q ? (
+    state || debouncedSearchText ? (
       <EmptyState
         icon="search"
         title={t('sales.list.noMatchTitle')}
@@ -103,7 +104,7 @@ export function SalesScreen() {
       </Column>
       <PagedList
         key={`${scope}:${state}`}
-        searchText={q}
+        searchText={debouncedSearchText}
         query={query}
         renderItem={renderSale}
         getHeading={getHeading}

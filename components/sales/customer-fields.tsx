@@ -1,3 +1,4 @@
+import { useStore } from '@tanstack/react-form';
 import { useTranslation } from 'react-i18next';
 import { allowBlank, parseEmail, parseName } from '@domain/input';
 import { LOCALES } from '@domain/locale';
@@ -14,10 +15,32 @@ import { PhoneField } from './phone-field';
 import { getCustomerLocale } from './sale-form-values';
 import type { SaleFormApi } from './use-sale-form';
 
+function LanguageField({ form }: { form: SaleFormApi }) {
+  const { t } = useTranslation();
+  const appLocale = useLocale();
+  const customerLocale = useStore(form.store, ({ values }) => getCustomerLocale(values, appLocale));
+  return (
+    <Column gap="xs">
+      <Text weight="medium" color="neutral">
+        {t('sales.form.language')}
+      </Text>
+      <form.Field name="customerLocale">
+        {(field) => (
+          <SegmentedControl
+            label={t('sales.form.language')}
+            options={LOCALES.map((value) => ({ value, label: t(`languages.${value}`) }))}
+            value={customerLocale}
+            onChange={field.handleChange}
+          />
+        )}
+      </form.Field>
+    </Column>
+  );
+}
+
 /** Autofill is off because it would offer the partner's own details. */
 export function CustomerFields({ form, isTransfer }: { form: SaleFormApi; isTransfer: boolean }) {
   const { t } = useTranslation();
-  const appLocale = useLocale();
   return (
     <>
       <form.AppField name="customerName" validators={validateWith(parseName)}>
@@ -44,21 +67,7 @@ export function CustomerFields({ form, isTransfer }: { form: SaleFormApi; isTran
           />
         )}
       </form.AppField>
-      <Column gap="xs">
-        <Text weight="medium" color="neutral">
-          {t('sales.form.language')}
-        </Text>
-        <form.Subscribe selector={({ values }) => getCustomerLocale(values, appLocale)}>
-          {(customerLocale) => (
-            <SegmentedControl
-              label={t('sales.form.language')}
-              options={LOCALES.map((value) => ({ value, label: t(`languages.${value}`) }))}
-              value={customerLocale}
-              onChange={(locale) => form.setFieldValue('customerLocale', locale)}
-            />
-          )}
-        </form.Subscribe>
-      </Column>
+      <LanguageField form={form} />
       {isTransfer && (
         <form.AppField name="flightNumber" validators={validateWith(allowBlank(parseFlightNumber))}>
           {(field) => (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { type Departure, hasSeatsFor } from '@domain/availability';
 import { Banner } from '@/components/ui/banner';
 import { Chip } from '@/components/ui/chip';
@@ -6,10 +7,10 @@ import { Column, Row } from '@/components/ui/stack';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { SlotAvailability } from '@/store/api/catalog';
 import { DateStrip } from './date-strip';
-import { chooseDeparture } from './departure-choice';
+import { chooseDeparture } from './choose-departure';
 
-/** A slot shows its seat count from this number down. */
-const FEW_SEATS = 8;
+/** A slot with more free seats than this shows only its time. */
+const MAX_DISPLAYED_SEAT_COUNT = 8;
 
 interface DepartureSelectorProps {
   departures: SlotAvailability[];
@@ -26,11 +27,11 @@ export function DepartureSelector({
 }: DepartureSelectorProps) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
-  const seatsParty = (departure: SlotAvailability) =>
+  const canSeatParty = (departure: SlotAvailability) =>
     hasSeatsFor(departure.remainingSeatCount, seatCount);
   const dayDepartures = departures.filter(({ date }) => date === selected.date);
   const isSelectionAvailable = dayDepartures.some(
-    (departure) => departure.slot === selected.slot && seatsParty(departure),
+    (departure) => departure.slot === selected.slot && canSeatParty(departure),
   );
   const alternative = chooseDeparture(departures, seatCount, selected);
 
@@ -40,7 +41,7 @@ export function DepartureSelector({
   }
 
   function describeSlot({ slot, remainingSeatCount: count }: SlotAvailability) {
-    if (count === null || (count > FEW_SEATS && count >= seatCount)) return slot;
+    if (count === null || (count > MAX_DISPLAYED_SEAT_COUNT && count >= seatCount)) return slot;
     return `${slot} · ${count === 0 ? t('sales.form.full') : t('sales.form.seatsLeft', { count })}`;
   }
 
@@ -48,17 +49,17 @@ export function DepartureSelector({
     <Column gap="sm">
       <DateStrip
         selectedDate={selected.date}
-        availableDates={new Set(departures.filter(seatsParty).map(({ date }) => date))}
+        availableDates={new Set(departures.filter(canSeatParty).map(({ date }) => date))}
         onSelect={selectDate}
       />
       {dayDepartures.length > 0 && (
-        <Row wrap role="radiogroup" aria-label={t('sales.form.time')} style={{ rowGap: 0 }}>
+        <Row wrap role="radiogroup" aria-label={t('sales.form.time')} style={styles.slots}>
           {dayDepartures.map((departure) => (
             <Chip
               key={departure.slot}
               label={describeSlot(departure)}
               isSelected={isSelectionAvailable && departure.slot === selected.slot}
-              isDisabled={!seatsParty(departure)}
+              isDisabled={!canSeatParty(departure)}
               onPress={() => onSelect(departure)}
             />
           ))}
@@ -86,3 +87,5 @@ export function DepartureSelector({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ slots: { rowGap: 0 } });

@@ -17,7 +17,7 @@ export function MissingCheckInButton({ sale }: { sale: Sale }) {
         <Button
           variant="outline"
           icon="flag-outline"
-          label={t('sales.detail.reportMissingCheckIn')}
+          label={t('wallet.pending.report')}
           onPress={() => setSheetOpen(true)}
         />
       )}

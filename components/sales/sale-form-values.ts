@@ -1,10 +1,11 @@
 import { MAX_PARTY_SIZE } from '@domain/commission';
 import type { Locale } from '@domain/locale';
 import type { SalePrefill } from '@/app/navigation/routes';
+import type { Product } from '@/store/api/catalog';
 import type { FullSale, NewSale } from '@/store/api/sales';
 import type { SaleFormValues } from '@/store/sale-drafts';
 import { getCountryLocale } from '@/utils/countries';
-import { parsePhoneInput, toPhoneInput } from '@/utils/phone';
+import { parsePhoneInput, type PhoneInput, toPhoneInput } from '@/utils/phone';
 
 /** A draft belongs to one product and, when the form was prefilled, to one customer. */
 export function getDraftId(productId: string, prefill: SalePrefill): string {
@@ -14,8 +15,7 @@ export function getDraftId(productId: string, prefill: SalePrefill): string {
 export function createFormValues(prefill: SalePrefill): SaleFormValues {
   const adults = Math.min(prefill.adults ?? 2, MAX_PARTY_SIZE);
   return {
-    date: '',
-    slot: '',
+    departure: null,
     party: { adults, children: Math.min(prefill.children ?? 0, MAX_PARTY_SIZE - adults) },
     customerName: prefill.customerName ?? '',
     customerPhone: toPhoneInput(prefill.customerPhone ?? ''),
@@ -28,7 +28,7 @@ export function createFormValues(prefill: SalePrefill): SaleFormValues {
   };
 }
 
-/** Whether the partner typed anything since `initialValues`. A date or a party is not worth a question. */
+/** Whether the partner typed anything since `initialValues`. A departure or a party does not count. */
 export function hasTypedInput(values: SaleFormValues, initialValues: SaleFormValues): boolean {
   const textFields = [
     'customerName',
@@ -52,15 +52,37 @@ export function getCustomerLocale(
   );
 }
 
-export function toNewSale(productId: string, values: SaleFormValues, appLocale: Locale): NewSale {
-  const { party, customerPhone, ...fields } = values;
-  const phone = parsePhoneInput(customerPhone);
+/** E.164, or the typed text while it is invalid. */
+function toPhoneText(input: PhoneInput): string {
+  const result = parsePhoneInput(input);
+  return 'value' in result ? result.value : input.text;
+}
+
+export function toNewSale(product: Product, values: SaleFormValues, appLocale: Locale): NewSale {
+  const { departure, party, ...fields } = values;
+  if (!departure) throw new Error('values.departure must be set before the form is submitted');
   return {
     ...fields,
+    ...departure,
     ...party,
-    productId,
-    customerPhone: 'value' in phone ? phone.value : customerPhone.text,
+    productId: product.id,
+    customerPhone: toPhoneText(values.customerPhone),
     customerLocale: getCustomerLocale(values, appLocale),
+    // A prefill can carry a flight number to a form that has no field for it.
+    flightNumber: product.category === 'transfer' ? values.flightNumber : '',
+  };
+}
+
+/** The prefill that moves a draft's input to another product. */
+export function toDraftPrefill(values: SaleFormValues): SalePrefill {
+  const { departure, party, ...fields } = values;
+  return {
+    ...fields,
+    ...departure,
+    ...party,
+    customerPhone: toPhoneText(values.customerPhone),
+    customerLocale: values.customerLocale ?? undefined,
+    leadId: values.leadId ?? undefined,
   };
 }
 

@@ -1,8 +1,10 @@
 import { useStore } from '@tanstack/react-form';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { SalePrefill } from '@/app/navigation/routes';
 import { CommissionToggle } from '@/components/catalog/commission-toggle';
+import { PartySelector } from '@/components/catalog/party-selector';
 import { DiscardGuard } from '@/components/form/discard-guard';
 import { FormScreen } from '@/components/form/form-screen';
 import { Banner } from '@/components/ui/banner';
@@ -14,11 +16,11 @@ import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { Product } from '@/store/api/catalog';
 import { CustomerFields } from './customer-fields';
+import { DepartureField } from './departure-field';
 import { PriceChangeSheet } from './price-change-sheet';
 import { ProductLine } from './product-line';
 import { hasTypedInput } from './sale-form-values';
 import { SaleTotals } from './sale-totals';
-import { TripFields } from './trip-fields';
 import { useSaleForm } from './use-sale-form';
 
 interface SaleFormProps {
@@ -32,9 +34,15 @@ interface SaleFormProps {
 export function SaleForm({ product, prefill, onCreated, onStartOver }: SaleFormProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { form, createdSaleId, priceChange, ...sale } = useSaleForm(product, prefill);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const scrollToDeparture = () => scrollRef.current?.scrollTo({ y: 0 });
+  const { form, createdSaleId, priceChange, ...sale } = useSaleForm(
+    product,
+    prefill,
+    scrollToDeparture,
+  );
   const party = useStore(form.store, ({ values }) => values.party);
-  const hasDeparture = useStore(form.store, ({ values }) => values.date !== '');
+  const hasDeparture = useStore(form.store, ({ values }) => values.departure !== null);
 
   // An effect, so that the discard guard is already off when the screen is replaced.
   const reportCreated = useEffectEvent(onCreated);
@@ -72,6 +80,7 @@ export function SaleForm({ product, prefill, onCreated, onStartOver }: SaleFormP
         </ScreenHeader>
       }
       footer={footer}
+      scrollRef={scrollRef}
     >
       <OfflineBanner message={t('sales.form.offline')} />
       {sale.isDraftRestored && (
@@ -83,7 +92,16 @@ export function SaleForm({ product, prefill, onCreated, onStartOver }: SaleFormP
         </Row>
       )}
       <ProductLine photo={product.photos[0]} name={product.name} detail={product.meetingPoint} />
-      <TripFields form={form} product={product} preferredDeparture={prefill} />
+      <DepartureField form={form} product={product} preferredDeparture={prefill} />
+      <form.Field name="party">
+        {(field) => (
+          <PartySelector
+            product={product}
+            party={field.state.value}
+            onChange={field.handleChange}
+          />
+        )}
+      </form.Field>
       <CustomerFields form={form} isTransfer={product.category === 'transfer'} />
       {priceChange && (
         <PriceChangeSheet

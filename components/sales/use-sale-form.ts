@@ -25,8 +25,18 @@ function hasUnknownOutcome(error: unknown): boolean {
   return error instanceof ApiError && error.isTransient && error.code !== 'offline';
 }
 
+function isDepartureRefusal(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return false;
+  const hasFieldError = error.fieldErrors.some(({ path }) => path === 'date' || path === 'slot');
+  return hasFieldError || error.code === 'not_enough_seats';
+}
+
 /** The sale form's state: its draft, its one idempotency key, and the outcome of its submit. */
-export function useSaleForm(product: Product, prefill: SalePrefill) {
+export function useSaleForm(
+  product: Product,
+  prefill: SalePrefill,
+  onDepartureRefused: () => void,
+) {
   const { t } = useTranslation();
   const locale = useLocale();
   const calculateEarnings = useEarnings();
@@ -49,6 +59,7 @@ export function useSaleForm(product: Product, prefill: SalePrefill) {
   const form = useAppForm({
     ...FORM_DEFAULTS,
     defaultValues: restoredDraft?.values ?? blankValues,
+    // Listeners run only for mounted fields, so every value needs its `form.Field`.
     listeners: {
       onChange({ formApi: { state } }) {
         if (findSaleDraft(draftId) || hasTypedInput(state.values, blankValues))
@@ -76,6 +87,7 @@ export function useSaleForm(product: Product, prefill: SalePrefill) {
       completeSale(String(error.details?.saleId));
     } else if (!hasUnknownOutcome(error)) {
       showSubmitError(form, error);
+      if (isDepartureRefusal(error)) onDepartureRefused();
     }
   }
 
@@ -85,7 +97,7 @@ export function useSaleForm(product: Product, prefill: SalePrefill) {
     setPriceChange(undefined);
     saveDraft(values);
     const body = {
-      ...toNewSale(product.id, values, locale),
+      ...toNewSale(product, values, locale),
       expectedTotalMxn: shown.totalMxn,
       expectedShareMxn: shown.shareMxn,
     };

@@ -212,6 +212,6 @@ test('a sale that can no longer be paid or made', async ({ app, server, capture 
 
   await app.navigate('NewSale', { productId });
   await operator.api.patch(`/operator/products/${productId}`).send({ active: false });
-  await app.getText(app.translate('sales.form.unavailableTitle')).waitFor();
+  await app.getText(app.translate('catalog.product.unavailableTitle')).waitFor();
   await capture('sale-form-unavailable');
 });

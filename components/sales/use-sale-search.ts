@@ -1,0 +1,25 @@
+import { useMemo } from 'react';
+import type { SaleState } from '@domain/sale-state';
+import { normalizeSearchText, splitSearchTerms } from '@domain/text';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { type SaleScope, type SaleSummary, useSales } from '@/store/api/sales';
+
+/** Like the server's search, it ignores case, accents, word order and the dash of a booking code. */
+function searchSales(sales: SaleSummary[], searchText: string): SaleSummary[] {
+  const terms = splitSearchTerms(searchText.replaceAll('-', ''));
+  return sales.filter(({ code, customerName }) => {
+    const saleText = normalizeSearchText(`${code} ${customerName ?? ''}`).replaceAll('-', '');
+    return terms.every((term) => saleText.includes(term));
+  });
+}
+
+/** The sales that match `searchText`: from the server, or from the cached list while offline. */
+export function useSaleSearch(scope: SaleScope, state: SaleState | undefined, searchText: string) {
+  const isOnline = useIsOnline();
+  const query = useSales({ scope, state, q: isOnline ? searchText : undefined });
+  const data = useMemo(
+    () => (isOnline || !query.data ? query.data : searchSales(query.data, searchText)),
+    [isOnline, query.data, searchText],
+  );
+  return { ...query, data };
+}
