@@ -32,7 +32,9 @@ describe('inviting', () => {
   it("refuses an offer above the owner's percentage", async () => {
     await fillOffer('71');
     await pressButton('Send invitation');
-    expect(screen.getByText('You can’t offer more than your own percentage.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('You can’t offer more than your own percentage.'),
+    ).toBeOnTheScreen();
     expect(mockApi.history.post).toEqual([]);
   });
 

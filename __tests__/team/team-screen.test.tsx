@@ -38,7 +38,7 @@ describe('without a team', () => {
     mockApi.onGet('/team').reply(500);
     await renderScreen(TeamScreen);
     await screen.findByRole('button', { name: 'Try again' });
-    expect(screen.queryByRole('button', { name: 'Create team' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Create team' })).not.toBeOnTheScreen();
   });
 });
 
@@ -111,7 +111,9 @@ describe('as a member', () => {
 
   it("offers none of the owner's actions", async () => {
     await renderMemberScreen();
-    expect(screen.queryByRole('button', { name: /Edit splits|Invite|Dissolve|Rename/ })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /Edit splits|Invite|Dissolve|Rename/ }),
+    ).not.toBeOnTheScreen();
   });
 
   it('returns to the introduction after leaving', async () => {

@@ -15,7 +15,7 @@ function typePercent(name: string, text: string) {
 }
 
 describe('editing splits', () => {
-  it('refuses 60/30 with "must total 100" and sends nothing (acceptance check 4)', async () => {
+  it('acceptance check 4: refuses 60/30 with "must total 100" and sends nothing', async () => {
     await renderSplits();
     typePercent('Valeria Ríos', '60');
     await pressButton('Save splits');

@@ -27,7 +27,7 @@ describe('the sales waiting for check-in', () => {
 
     await screen.findByText('Emily Carter');
 
-    expect(screen.queryByRole('button', { name: 'Report missing check-in' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Report missing check-in' })).not.toBeOnTheScreen();
   });
 
   it('marks an overdue sale as reported', async () => {

@@ -1,6 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { WalletScreen } from '@/app/wallet/wallet-screen';
+import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import type { Wallet } from '@/store/api/wallet';
 import { createPage, getRequestBodies, mockApi } from '../support/mock-api';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
@@ -50,7 +51,7 @@ it('leaves the payout on the card out of the history', async () => {
 
   await screen.findByText('Fri 8 Jan');
 
-  expect(screen.queryByText('Fri 15 Jan')).toBeNull();
+  expect(screen.queryByText('Fri 15 Jan')).not.toBeOnTheScreen();
 });
 
 it('keeps a late payout on the card when no other is upcoming', async () => {
@@ -103,6 +104,29 @@ it('keeps the amounts under a banner while offline', async () => {
 
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
   expect(screen.getByText('$1,176')).toBeOnTheScreen();
+});
+
+describe('while commission is hidden', () => {
+  beforeEach(async () => {
+    const { result } = renderHook(useCommissionVisibility);
+    await renderWallet();
+    await screen.findByText('Next payout · Friday 15 Jan');
+    act(() => result.current.setCommissionHidden(true));
+  });
+
+  it('shows no amount and names no earnings', () => {
+    expect(screen.queryByText(/\$|commission|payout|earn/i)).not.toBeOnTheScreen();
+  });
+
+  it('offers one button, which leaves the guest view', () => {
+    expect(screen.getByRole('button')).toHaveAccessibleName('Leave guest view');
+  });
+
+  it('shows the amounts again after that button is pressed', async () => {
+    await pressButton('Leave guest view');
+
+    expect(await screen.findByText('$4,286.50 MXN')).toBeOnTheScreen();
+  });
 });
 
 describe('the statement', () => {

@@ -7,12 +7,14 @@ import { OfflineBanner } from '@/components/ui/offline-banner';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { TabHeader } from '@/components/ui/screen-header';
+import { AccountBanner } from '@/components/wallet/account-banner';
+import { CoveredWallet } from '@/components/wallet/covered-wallet';
 import { StatementSheet } from '@/components/wallet/statement-sheet';
-import { WalletBanners } from '@/components/wallet/wallet-banners';
 import { WalletList } from '@/components/wallet/wallet-list';
 import { isWalletEmpty, listFeaturedPayouts } from '@/components/wallet/wallet-rules';
 import { WalletSkeleton } from '@/components/wallet/wallet-skeletons';
-import { usePayouts, useWallet } from '@/store/api/wallet';
+import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
+import { usePayouts, useWallet, type Wallet } from '@/store/api/wallet';
 
 function WalletContent({ query }: { query: ReturnType<typeof useWallet> }) {
   const { t } = useTranslation();
@@ -34,7 +36,7 @@ function WalletContent({ query }: { query: ReturnType<typeof useWallet> }) {
   return (
     <ScreenScrollView onRefresh={query.refetch}>
       <OfflineBanner query={query} />
-      <WalletBanners wallet={wallet} />
+      <AccountBanner wallet={wallet} />
       <EmptyState
         icon="wallet"
         accentIcons={['arrow-down', 'calendar']}
@@ -49,29 +51,45 @@ function WalletContent({ query }: { query: ReturnType<typeof useWallet> }) {
   );
 }
 
+function StatementButton({ wallet: { firstEarnedOn, today } }: { wallet: Wallet }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  if (!firstEarnedOn) return null;
+  return (
+    <>
+      <IconButton
+        icon="download-outline"
+        label={t('wallet.statement.download')}
+        onPress={() => setSheetOpen(true)}
+      />
+      <StatementSheet
+        isOpen={isSheetOpen}
+        firstEarnedOn={firstEarnedOn}
+        today={today}
+        onClose={() => setSheetOpen(false)}
+      />
+    </>
+  );
+}
+
 export function WalletScreen() {
   const { t } = useTranslation();
   const query = useWallet();
-  const [isStatementOpen, setStatementOpen] = useState(false);
-  const { data: wallet } = query;
+  const { isCommissionHidden } = useCommissionVisibility();
+  if (isCommissionHidden) {
+    return (
+      <Screen>
+        <TabHeader title={t('tabs.Wallet')} />
+        <ScreenScrollView>
+          <CoveredWallet />
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <TabHeader title={t('tabs.Wallet')}>
-        {wallet?.firstEarnedOn && (
-          <>
-            <IconButton
-              icon="download-outline"
-              label={t('wallet.statement.download')}
-              onPress={() => setStatementOpen(true)}
-            />
-            <StatementSheet
-              isOpen={isStatementOpen}
-              firstEarnedOn={wallet.firstEarnedOn}
-              today={wallet.today}
-              onClose={() => setStatementOpen(false)}
-            />
-          </>
-        )}
+        {query.data && <StatementButton wallet={query.data} />}
       </TabHeader>
       <WalletContent query={query} />
     </Screen>

@@ -9,8 +9,8 @@ import { type Payout, useWallet } from '@/store/api/wallet';
 import { capitalizeText } from '@domain/text';
 import { CfdiSection } from './cfdi-section';
 import { formatAccount } from './format-account';
+import { PayoutProblemBanner } from './payout-problem-banner';
 import { PayoutStatusBadge, PayoutStatusPill } from './payout-status';
-import { PayoutProblemBanner } from './wallet-banners';
 
 /** Everything above a payout's lines. */
 export function PayoutSummary({ payout }: { payout: Payout }) {

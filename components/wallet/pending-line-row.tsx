@@ -8,7 +8,7 @@ import { LineRow } from './line-row';
 
 interface PendingLineRowProps {
   line: PendingLine;
-  onReport: (line: PendingLine) => void;
+  onReport: () => void;
 }
 
 export function PendingLineRow({ line, onReport }: PendingLineRowProps) {
@@ -26,7 +26,7 @@ export function PendingLineRow({ line, onReport }: PendingLineRowProps) {
           variant="tinted"
           icon="flag-outline"
           label={t('wallet.pending.report')}
-          onPress={() => onReport(line)}
+          onPress={onReport}
         />
       )}
     </LineRow>

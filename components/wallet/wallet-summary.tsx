@@ -5,9 +5,9 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Column } from '@/components/ui/stack';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { Wallet } from '@/store/api/wallet';
+import { AccountBanner } from './account-banner';
 import { BalanceRow } from './balance-row';
 import { useOpenPayout } from './use-open-payout';
-import { WalletBanners } from './wallet-banners';
 import { WalletCard } from './wallet-card';
 import { listFeaturedPayouts } from './wallet-rules';
 import { WeeklyChart } from './weekly-chart';
@@ -22,7 +22,7 @@ export function WalletSummary({ wallet }: { wallet: Wallet }) {
   const { carryOverMxn, overdueCheckInCount } = wallet;
   return (
     <Column gap="md">
-      <WalletBanners wallet={wallet} />
+      <AccountBanner wallet={wallet} />
       <WalletCard wallet={wallet} nextPayout={nextPayout} />
       {followingPayout && (
         <BalanceRow

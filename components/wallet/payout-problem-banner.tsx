@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/banner';
-import type { MaskedAccount, UpcomingPayout, Wallet } from '@/store/api/wallet';
+import type { MaskedAccount, UpcomingPayout } from '@/store/api/wallet';
 import { formatMoney } from '@domain/money';
 import { sumAmounts } from '@domain/payout';
 import { formatAccount } from './format-account';
@@ -46,23 +46,6 @@ export function PayoutProblemBanner({ payouts, currentAccount }: PayoutProblemBa
       title={t('wallet.banners.failedTitle', { amount })}
       message={t('wallet.banners.failed')}
       onPress={openAccount}
-    />
-  );
-}
-
-export function WalletBanners({ wallet }: { wallet: Wallet }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { account, upcomingPayouts } = wallet;
-  if (account || upcomingPayouts.length > 0) {
-    return <PayoutProblemBanner payouts={upcomingPayouts} currentAccount={account} />;
-  }
-  return (
-    <Banner
-      tone="primary"
-      icon="card-outline"
-      message={t('wallet.banners.noAccount')}
-      onPress={() => navigation.navigate('PayoutAccount')}
     />
   );
 }
