@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import type { ServerProcess } from '../bench/server-process.ts';
+import type { ServerProcess } from '../test/support/server-process.ts';
 import { CallbackSender } from '../dev/fake-gateway/callback-sender.ts';
 import { startProductionProcess } from '../test/support/production-process.ts';
 import type { TestServer } from '../test/support/test-server.ts';

@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { waitUntil } from '../bench/wait-until.ts';
+import { waitUntil } from '../test/support/wait-until.ts';
 import { DAY_MS, HOUR_MS } from '../src/domain/calendar.ts';
 import { createTestOperator, createTestProduct } from '../test/support/factories.ts';
 import { createPartnerWithClabe } from '../test/support/payout-factories.ts';

@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { dropDatabase } from '../../dev/local-database.ts';
 import { createApiClient } from '../support/factories.ts';
-import { buildProcessVariables, buildSourceArguments } from '../support/production-process.ts';
+import { buildSourceArguments } from '../support/production-process.ts';
 import { createTestDatabase } from '../support/test-database.ts';
 import { useTestServer } from '../support/use-test-server.ts';
 
@@ -10,7 +10,7 @@ const server = await useTestServer();
 const busyPort = server.dependencies.config.PORT;
 
 function runEntry(entryPath: string, overrides: object = {}, commandArguments: string[] = []) {
-  const env = { ...buildProcessVariables(server, 0), HOST: '127.0.0.1', ...overrides };
+  const env = { ...server.variables, PORT: '0', HOST: '127.0.0.1', ...overrides };
   const nodeArguments = [...buildSourceArguments(entryPath), ...commandArguments];
   const splitLines = (text: string) => text.split('\n').filter(Boolean);
   return new Promise<{ exitCode: unknown; output: string[]; errors: string[] }>((resolve) => {

@@ -1,7 +1,7 @@
 import { Agent, get } from 'node:http';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import type { ServerProcess } from '../../bench/server-process.ts';
-import { waitUntil } from '../../bench/wait-until.ts';
+import type { ServerProcess } from '../support/server-process.ts';
+import { waitUntil } from '../support/wait-until.ts';
 import { enqueueJobs } from '../../src/jobs/define-job.ts';
 import { syncPaymentJob } from '../../src/modules/sales/jobs.ts';
 import { lockSale } from '../../src/modules/sales/lock-sale.ts';

@@ -1,4 +1,4 @@
-import { waitUntil } from '../../bench/wait-until.ts';
+import { waitUntil } from './wait-until.ts';
 import type { Database } from '../../src/db/connection.ts';
 import type { TestServer } from './test-server.ts';
 

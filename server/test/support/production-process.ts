@@ -1,25 +1,20 @@
 import pg from 'pg';
-import { findFreePort, startServerProcess } from '../../bench/server-process.ts';
-import { LOCAL_ENVIRONMENT } from '../../dev/local-environment.ts';
+import { findFreePort, startServerProcess } from './server-process.ts';
 import type { TestServer } from './test-server.ts';
 
 /** Node's arguments for running a TypeScript entry point without a build. */
 export const buildSourceArguments = (entryPath: string) => ['--import', 'tsx', entryPath];
 
-/** The variables of a process that shares the database, gateway and inbox of `server`. */
-export function buildProcessVariables(server: TestServer, port: number) {
-  const { DATABASE_URL, SMTP_URL, PAYMENT_GATEWAY_URL, PUBLIC_URL } = server.dependencies.config;
-  const addresses = { DATABASE_URL, SMTP_URL, PAYMENT_GATEWAY_URL, PUBLIC_URL };
-  return { ...LOCAL_ENVIRONMENT, ...addresses, PORT: String(port) };
-}
-
-/** Runs the production entry beside `server`. It uses the system's clock, not `server.clock`. */
+/**
+ * Runs the production entry on the database, gateway and inbox of `server`. It uses the system's
+ * clock, not `server.clock`.
+ */
 export async function startProductionProcess(
   server: TestServer,
   { nodeArguments = buildSourceArguments('src/main.ts'), port = 0 } = {},
 ) {
-  const variables = buildProcessVariables(server, port || (await findFreePort()));
-  return startServerProcess(nodeArguments, variables);
+  const PORT = String(port || (await findFreePort()));
+  return startServerProcess(nodeArguments, { ...server.variables, PORT });
 }
 
 /** Terminates every connection to the database of `server`, and none to another database. */

@@ -2,9 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { runOnce } from 'graphile-worker';
-import { startFakeGateway } from '../../dev/fake-gateway/start-fake-gateway.ts';
 import { dropDatabase } from '../../dev/local-database.ts';
-import { LOCAL_ENVIRONMENT } from '../../dev/local-environment.ts';
 import { MovableClock } from '../../dev/movable-clock.ts';
 import { readConfig } from '../../src/config.ts';
 import { type AppOptions, createApp } from '../../src/create-app.ts';
@@ -14,8 +12,9 @@ import { createRunnerOptions } from '../../src/jobs/start-job-runner.ts';
 import { tasks } from '../../src/jobs/tasks.ts';
 import { createLogger } from '../../src/logger.ts';
 import { attachRealtimeServer } from '../../src/realtime/attach-realtime-server.ts';
+import { startExternalServices } from './external-services.ts';
+import { LOOPBACK_HOST } from './server-process.ts';
 import { createTestDatabase, deleteAllRows } from './test-database.ts';
-import { startTestInbox } from './test-inbox.ts';
 
 /** Monday 11 January 2027, 09:41 in Cancún. */
 const TEST_START_TIME = new Date('2027-01-11T14:41:00Z');
@@ -24,26 +23,12 @@ const TEST_START_TIME = new Date('2027-01-11T14:41:00Z');
 export async function startTestServer(options: AppOptions & { databaseUrl?: string } = {}) {
   const databaseUrl = options.databaseUrl ?? (await createTestDatabase());
   await migrateDatabase(databaseUrl);
-  const inbox = await startTestInbox();
   const httpServer = createServer();
-  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
+  await once(httpServer.listen(0, LOOPBACK_HOST), 'listening');
   const { port } = httpServer.address() as AddressInfo;
-  const url = `http://127.0.0.1:${port}`;
   const clock = new MovableClock(TEST_START_TIME);
-  const gateway = await startFakeGateway({
-    clock,
-    secret: LOCAL_ENVIRONMENT.PAYMENT_GATEWAY_SECRET,
-    callbackUrl: `${url}/webhooks/payment`,
-  });
+  const { url, inbox, gateway, variables } = await startExternalServices(databaseUrl, port, clock);
 
-  const config = readConfig({
-    ...LOCAL_ENVIRONMENT,
-    DATABASE_URL: databaseUrl,
-    PORT: String(port),
-    PUBLIC_URL: url,
-    SMTP_URL: inbox.url,
-    PAYMENT_GATEWAY_URL: gateway.url,
-  });
   const logLines: string[] = [];
   const logger = createLogger('info', {
     write(line) {
@@ -53,7 +38,7 @@ export async function startTestServer(options: AppOptions & { databaseUrl?: stri
   });
   const pushes: { userId: string; title: string; body: string }[] = [];
   const dependencies: Dependencies = {
-    ...createDependencies(config, logger),
+    ...createDependencies(readConfig(variables), logger),
     clock,
     pushSender: {
       async send(userId, title, body) {
@@ -68,6 +53,7 @@ export async function startTestServer(options: AppOptions & { databaseUrl?: stri
 
   return {
     url,
+    variables,
     dependencies,
     db,
     clock,

@@ -22,11 +22,11 @@ export async function startServerProcess(
   variables: Record<string, string> & { PORT: string },
 ) {
   // A file instead of a pipe, so that reading the log takes no time from the load generator.
-  const logDirectory = await mkdtemp(join(tmpdir(), 'sacbe-bench-'));
+  const logDirectory = await mkdtemp(join(tmpdir(), 'sacbe-server-log-'));
   const logPath = join(logDirectory, 'server.log');
   const logFile = await open(logPath, 'w');
   const child = spawn(process.execPath, nodeArguments, {
-    cwd: new URL('..', import.meta.url),
+    cwd: new URL('../..', import.meta.url),
     env: { ...process.env, NODE_ENV: 'production', HOST: LOOPBACK_HOST, ...variables },
     stdio: ['ignore', logFile.fd, 'inherit'],
   });
