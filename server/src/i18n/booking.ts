@@ -9,7 +9,7 @@ const es = {
   name: 'Nombre',
   guests: 'Viajeros',
   meetAt: 'Encuentro',
-  pickupAt: 'Te recogemos en',
+  pickupAt: 'Recogida',
   flight: 'Vuelo',
   total: 'Total',
   paid: 'Pagado',
@@ -30,7 +30,7 @@ const es = {
   voucherSubject: (productName: string, date: string, code: string) =>
     `Tu voucher: ${productName}, ${date} (${code})`,
   mailFooter: (operatorName: string, supportPhone: string) =>
-    `Importes en pesos mexicanos (MXN). Operado por ${operatorName} · Tel. ${supportPhone}`,
+    `Importes en pesos mexicanos (MXN).\nOperado por ${operatorName}\nTel. ${supportPhone}`,
   refundTitle: (amount: string) => `Te devolvemos ${amount}`,
   refundCauses: {
     operator: 'Tu reserva se canceló y su voucher ya no es válido.',
@@ -72,7 +72,7 @@ const en: typeof es = {
   supportGreeting: (code) => `Hello, I need help with my booking ${code}.`,
   voucherSubject: (productName, date, code) => `Your voucher: ${productName}, ${date} (${code})`,
   mailFooter: (operatorName, supportPhone) =>
-    `Amounts are in Mexican pesos (MXN). Operated by ${operatorName} · Tel. ${supportPhone}`,
+    `Amounts are in Mexican pesos (MXN).\nOperated by ${operatorName}\nTel. ${supportPhone}`,
   refundTitle: (amount) => `We’re refunding ${amount}`,
   refundCauses: {
     operator: 'Your booking was cancelled, and its voucher is no longer valid.',

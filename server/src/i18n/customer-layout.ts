@@ -5,6 +5,7 @@ const es = {
   operatedBy: (operatorName: string) => `Operado por ${operatorName}`,
   contactSupport: 'Contactar a soporte',
   supportGreeting: 'Hola, necesito ayuda.',
+  retry: 'Intentar de nuevo',
   notFound: {
     title: 'No encontramos este enlace',
     message: 'Revisa que esté completo o pide uno nuevo a quien te lo envió.',
@@ -20,6 +21,7 @@ const en: typeof es = {
   operatedBy: (operatorName) => `Operated by ${operatorName}`,
   contactSupport: 'Contact support',
   supportGreeting: 'Hello, I need help.',
+  retry: 'Try again',
   notFound: {
     title: 'We can’t find this link',
     message: 'Check that it is complete, or ask the person who sent it for a new one.',

@@ -4,7 +4,7 @@ import { fileURLToPath } from 'node:url';
 import express, { Router } from 'express';
 import type { Dependencies } from '../dependencies.ts';
 import { createConsoleRouter } from './console/create-console-router.ts';
-import { createPageErrorHandler } from './customer/handle-page-errors.ts';
+import { createPageErrorHandler, handleUnknownPage } from './customer/handle-page-errors.ts';
 import { createLegalRouter } from './customer/legal-pages.ts';
 import { createPaymentRouter } from './customer/payment-pages.ts';
 import { createPublicRouter } from './customer/public-pages.ts';
@@ -24,6 +24,7 @@ export function createWebRouter(dependencies: Dependencies): Router {
     createPaymentRouter(dependencies),
     createPublicRouter(dependencies),
     createLegalRouter(dependencies),
+    handleUnknownPage,
     createPageErrorHandler(dependencies),
   );
   return Router()

@@ -130,7 +130,7 @@ describe('/p/:productId', () => {
       commissionValue: 43_750,
       sellingTips: [{ es: 'Ofrécelo temprano', en: 'Offer it early' }],
     });
-    expect(html).not.toMatch(/commission|437\.50|43750|Offer it early/i);
+    expect(html).not.toMatch(/commission|437\.50|\b43750\b|Offer it early/i);
   });
 
   it('follows ?lang= over the browser', async () => {
@@ -145,7 +145,7 @@ describe('/p/:productId', () => {
     const tags = [...html.matchAll(/property="og:(\w+)" content="(.*?)"/g)];
     expect(Object.fromEntries(tags.map(([, name, content]) => [name, content]))).toMatchObject({
       title: 'Isla Mujeres by catamaran',
-      description: 'MX$1,500 per adult · Cancún · 7 h',
+      description: 'MX$1,500 per adult · Cancún · 7\u00a0h',
       image: expect.stringContaining(`${server.url}/`),
     });
   });

@@ -13,13 +13,15 @@ import type { LocalizedProduct } from '../../modules/catalog/schemas.ts';
 
 export function describeProductCard(product: LocalizedProduct, locale: Locale, slug?: string) {
   const { id, name, zone, durationMinutes } = product;
+  // No-break spaces keep `3 h 30 min` on one line of a narrow card.
+  const duration = durationMinutes && formatDuration(durationMinutes).replaceAll(' ', '\u00a0');
   return {
     id,
     name,
     url: buildProductLink(`/p/${id}`, { slug, locale }),
     photoUrl: product.photos[0]?.cardUrl,
     category: publicPagesText[locale].categories[product.category],
-    facts: durationMinutes ? `${zone} · ${formatDuration(durationMinutes)}` : zone,
+    facts: duration ? `${zone} · ${duration}` : zone,
     price: formatCustomerMoney(product.priceAdultMxn),
   };
 }

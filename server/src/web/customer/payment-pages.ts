@@ -34,7 +34,7 @@ export function createPaymentRouter(dependencies: Dependencies): Router {
   async function sendView(response: Response, context: ViewContext, view: BookingView) {
     const { booking, description, state, locale } = context;
     const { productId, linkToken } = booking.sale;
-    const photoUrl = (await findCoverPhotos(dependencies, [productId])).get(productId)?.heroUrl;
+    const photoUrl = (await findCoverPhotos(dependencies, [productId])).get(productId)?.cardUrl;
     sendCustomerPage(config, response, {
       template: view.template,
       locale,

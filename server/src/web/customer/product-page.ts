@@ -43,7 +43,6 @@ export function createProductPageHandler(
       preview: {
         title: product.name,
         description: `${product.price} ${text.perAdult} · ${product.facts}`,
-        // Messaging apps skip a preview image as heavy as the hero size.
         imageUrl: product.photoUrl,
       },
       page,

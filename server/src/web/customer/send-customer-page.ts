@@ -13,7 +13,7 @@ export interface CustomerPage {
   template: string;
   locale: Locale;
   title: string;
-  /** What a messaging app shows for the link. */
+  /** What a messaging app shows for the link. It skips an image as large as a photo's hero size. */
   preview?: { title: string; description: string; imageUrl?: string };
   stylesheets?: string[];
   scripts?: string[];

@@ -105,6 +105,9 @@ a:hover {
 .centered {
   text-align: center;
 }
+.multiline {
+  white-space: pre-line;
+}
 .stack {
   display: flex;
   flex-direction: column;
@@ -307,10 +310,17 @@ input[type='radio'] {
 .customer-footer {
   margin-top: 24px;
 }
+.customer-footer a {
+  /* Inline padding enlarges the touch target without moving the text. */
+  padding: 13px 0;
+}
 .status {
   align-items: center;
-  padding: 40px 8px 16px;
+  padding: min(40px, 3vh) 8px 8px;
   text-align: center;
+}
+.status h1 {
+  text-wrap: balance;
 }
 
 @media print {

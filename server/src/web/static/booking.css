@@ -1,8 +1,4 @@
 /* The payment, status and voucher pages. */
-.prose {
-  white-space: pre-line;
-}
-
 .summary {
   padding: 0;
   overflow: hidden;
@@ -31,6 +27,18 @@
   margin-top: 6px;
   padding-top: 10px;
   border-top: 1px solid var(--border);
+  font-size: 18px;
+}
+.summary-total dt {
+  color: inherit;
+  font-size: 16px;
+  font-weight: 600;
+}
+@media (max-height: 600px) {
+  /* Keeps the card form's first field on the first screen. */
+  .summary-photo {
+    aspect-ratio: 4;
+  }
 }
 
 .card-form {
@@ -72,10 +80,21 @@
   padding: 13px 0;
   color: var(--primary);
   font-weight: 600;
+  list-style: none;
   cursor: pointer;
 }
+.policy summary::-webkit-details-marker {
+  display: none;
+}
+.policy .ionicon {
+  margin-left: 4px;
+  vertical-align: -4px;
+}
+.policy[open] .ionicon {
+  rotate: 180deg;
+}
 .policy[open] summary {
-  margin-bottom: 0;
+  margin-bottom: -8px;
 }
 
 .spinner {

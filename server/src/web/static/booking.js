@@ -7,10 +7,15 @@ const frame = document.getElementById('card-form');
 const skeleton = document.getElementById('form-skeleton');
 const failure = document.getElementById('form-failure');
 
-/** Resolves to undefined when the server cannot be reached. */
-function postToLink(action) {
-  const signal = AbortSignal.timeout?.(REQUEST_TIMEOUT_MS);
-  return fetch(`${linkPath}/${action}`, { method: 'POST', signal }).catch(() => undefined);
+/** Resolves to `{}` when no complete JSON response arrives. */
+async function postToLink(action) {
+  try {
+    const signal = AbortSignal.timeout?.(REQUEST_TIMEOUT_MS);
+    const response = await fetch(`${linkPath}/${action}`, { method: 'POST', signal });
+    return { status: response.status, body: await response.json() };
+  } catch {
+    return {};
+  }
 }
 
 function reopenLink() {
@@ -20,8 +25,8 @@ function reopenLink() {
 /** Moves on once the sale leaves the state shown, for example when another phone pays it. */
 async function pollState(delayMs = FIRST_POLL_DELAY_MS) {
   await new Promise((resolve) => setTimeout(resolve, delayMs));
-  const response = document.hidden ? undefined : await postToLink('sync');
-  if (response?.ok && (await response.json()).state !== polledState) reopenLink();
+  const { status, body } = document.hidden ? {} : await postToLink('sync');
+  if (status === 200 && body.state !== polledState) reopenLink();
   else void pollState(Math.min(delayMs * 1.5, MAX_POLL_DELAY_MS));
 }
 
@@ -31,11 +36,16 @@ function showOnly(visibleElement) {
 
 async function loadCardForm() {
   showOnly(skeleton);
-  const response = await postToLink('intent');
-  if (response?.status === 409) return reopenLink();
-  if (!response?.ok) return showOnly(failure);
-  frame.addEventListener('load', () => showOnly(frame), { once: true });
-  frame.src = (await response.json()).cardFormUrl;
+  const { status, body } = await postToLink('intent');
+  if (status === 409) return reopenLink();
+  if (status !== 200) return showOnly(failure);
+  // A frame reports no error when its request stalls.
+  const failureTimer = setTimeout(() => showOnly(failure), REQUEST_TIMEOUT_MS);
+  frame.onload = () => {
+    clearTimeout(failureTimer);
+    showOnly(frame);
+  };
+  frame.src = body.cardFormUrl;
 }
 
 /** A card form may report its height; it is then told the page's language. */
@@ -55,6 +65,9 @@ if (window !== top) {
   if (frame) {
     addEventListener('message', handleFrameMessage);
     failure.querySelector('button').addEventListener('click', loadCardForm);
+    addEventListener('online', () => {
+      if (!failure.hidden) void loadCardForm();
+    });
     void loadCardForm();
   }
 }

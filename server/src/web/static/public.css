@@ -15,9 +15,6 @@
   padding: 0;
   list-style: none;
 }
-.multiline {
-  white-space: pre-line;
-}
 .button {
   overflow-wrap: anywhere;
 }
@@ -131,9 +128,7 @@
 }
 .price-line {
   display: flex;
-  flex-wrap: wrap;
-  align-items: baseline;
-  gap: 0 4px;
+  flex-direction: column;
   margin-top: auto;
 }
 .product-card-photo {
@@ -298,6 +293,13 @@
   flex: 1;
 }
 
+@media (min-width: 375px) {
+  .price-line {
+    flex-flow: row wrap;
+    align-items: baseline;
+    gap: 0 4px;
+  }
+}
 @media (min-width: 600px) {
   .product-grid {
     grid-template-columns: repeat(3, minmax(0, 1fr));
