@@ -12,12 +12,15 @@ export interface MessageMail {
   highlight?: string;
   paragraphs: string[];
   action?: { label: string; url: string };
+  /** Small print below the message. It may have line breaks. */
+  footer?: string;
 }
 
 /** A mail of plain paragraphs, as HTML and as text. */
 export function renderMessageMail(message: MessageMail): Mail {
-  const { to, title, subject = title, highlight, paragraphs, action } = message;
-  const textBlocks = [title, highlight, ...paragraphs, action && `${action.label}: ${action.url}`];
+  const { to, title, subject = title, highlight, paragraphs, action, footer } = message;
+  const actionText = action && `${action.label}: ${action.url}`;
+  const textBlocks = [title, highlight, ...paragraphs, actionText, footer];
   return {
     to,
     subject,

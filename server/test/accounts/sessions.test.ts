@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { describe, expect, it } from 'vitest';
 import { WebSocket } from 'ws';
+import { sessions } from '../../src/db/schema/accounts.ts';
 import { DAY_MS, HOUR_MS } from '../../src/domain/calendar.ts';
 import { UNAUTHORIZED_CLOSE_CODE } from '../../src/domain/realtime-event.ts';
 import { createNotifications } from '../../src/modules/notifications/create-notifications.ts';
@@ -42,6 +43,17 @@ describe('tokens', () => {
     const partner = await createTestPartner(server);
     await partner.api.post('/auth/sign-out');
     expect((await refreshTokens(partner.refreshToken)).status).toBe(401);
+  });
+});
+
+describe('delete_expired_credentials', () => {
+  it('deletes only the sessions whose refresh token has expired', async () => {
+    await createTestPartner(server);
+    server.clock.advance(2 * DAY_MS);
+    const laterPartner = await createTestPartner(server);
+    server.clock.advance(89 * DAY_MS);
+    await server.runScheduledTask('delete_expired_credentials');
+    expect(await server.db.select().from(sessions)).toMatchObject([{ userId: laterPartner.id }]);
   });
 });
 

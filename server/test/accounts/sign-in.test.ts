@@ -82,6 +82,12 @@ describe('sign-in by code', () => {
     expect([response.status, response.body.code]).toEqual([429, 'too_many_wrong_codes']);
   });
 
+  it('accepts a request again an hour after the fifth', async () => {
+    for (let index = 0; index < 5; index++) await requestCode();
+    server.clock.advance(HOUR_MS);
+    expect((await api.post('/auth/request-code').send({ email: EMAIL })).status).toBe(204);
+  });
+
   it('lets a signed-in device reauthenticate while sign-in is locked', async () => {
     const partner = await createTestPartner(server, { email: EMAIL });
     for (let index = 0; index < 4; index++) await submitWrongCodes(await requestCode(), 5);
@@ -101,5 +107,23 @@ describe('sign-in by code', () => {
   it('names the field of a malformed address', async () => {
     const response = await api.post('/auth/request-code').send({ email: 'valeria@' });
     expect(response.body.fieldErrors).toMatchObject([{ path: 'email', code: 'invalid_email' }]);
+  });
+});
+
+describe('a reauthentication code', () => {
+  async function requestReauthenticationCode() {
+    const partner = await createTestPartner(server, { email: EMAIL });
+    await partner.api.post('/auth/reauthentication/request-code').set('Accept-Language', 'en');
+  }
+
+  it('comes in a mail that names the changes it allows', async () => {
+    await requestReauthenticationCode();
+    const [mail] = server.inbox.getMails(EMAIL);
+    expect(mail.text).toContain('change your CLABE or delete your account');
+  });
+
+  it('does not sign in', async () => {
+    await requestReauthenticationCode();
+    expect((await verifyCode(server.inbox.getLatestCode(EMAIL))).status).toBe(422);
   });
 });

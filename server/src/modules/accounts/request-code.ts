@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { eq, max } from 'drizzle-orm';
+import type { Mail } from '../../adapters/mailer.ts';
 import { getOnlyRow } from '../../db/query-helpers.ts';
 import { oneTimeCodes } from '../../db/schema/accounts.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -48,6 +49,20 @@ function storeCode({ db, clock, config }: Dependencies, scope: CodeScope, code: 
   });
 }
 
+function renderCodeMail({ email, purpose }: CodeScope, code: string, locale: Locale): Mail {
+  const text = accountsText[locale];
+  const { title, instructions } = text.codePurposes[purpose];
+  return renderMessageMail({
+    to: email,
+    locale,
+    subject: text.codeSubject(code),
+    title,
+    highlight: code,
+    paragraphs: [`${instructions} ${text.codeLifetime}`],
+    footer: text.codeWarning,
+  });
+}
+
 /** Mails a random six-digit code. Behaves the same for a known and an unknown address. */
 export async function requestCode(
   dependencies: Dependencies,
@@ -57,18 +72,8 @@ export async function requestCode(
   const { db, logger, mailer } = dependencies;
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const codeId = await storeCode(dependencies, scope, code);
-  const text = accountsText[locale];
   try {
-    await mailer.send(
-      renderMessageMail({
-        to: scope.email,
-        locale,
-        subject: text.codeSubject(code),
-        title: text.codeTitle,
-        highlight: code,
-        paragraphs: [text.codeInstructions, text.codeWarning],
-      }),
-    );
+    await mailer.send(renderCodeMail(scope, code, locale));
   } catch (error) {
     // A code that was not delivered must not count towards the hourly limit.
     await db.delete(oneTimeCodes).where(eq(oneTimeCodes.id, codeId));
