@@ -2,9 +2,10 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { users } from '../../src/db/schema/accounts.ts';
 import { files } from '../../src/db/schema/files.ts';
+import { notifications } from '../../src/db/schema/notifications.ts';
 import { payoutProfiles } from '../../src/db/schema/payout-profiles.ts';
 import { sales } from '../../src/db/schema/sales.ts';
-import { MINUTE_MS } from '../../src/domain/calendar.ts';
+import { addMilliseconds, MINUTE_MS } from '../../src/domain/calendar.ts';
 import { checkInTestSale } from '../support/check-in-factories.ts';
 import {
   createApiClient,
@@ -14,6 +15,7 @@ import {
   type TestPartner,
 } from '../support/factories.ts';
 import { createTestApplicant, postTestKycDecision } from '../support/identity-factories.ts';
+import { createTestLead } from '../support/lead-factories.ts';
 import { createTestSale, payTestSale } from '../support/sale-factories.ts';
 import { createTestTeam, getTestSplits } from '../support/team-factories.ts';
 import { useTestServer } from '../support/use-test-server.ts';
@@ -97,6 +99,17 @@ describe('DELETE /me', () => {
     expect((await postTestKycDecision(operator, submissionId, { state: 'approved' })).status).toBe(
       200,
     );
+  });
+
+  it("sends no reminder for a lead's follow-up afterwards", async () => {
+    const partner = await createTestPartner(server);
+    const lead = await createTestLead(server, partner);
+    const followUpAt = addMilliseconds(server.clock.getTime(), MINUTE_MS);
+    await partner.api.patch(`/leads/${lead.id}`).send({ followUpAt }).expect(200);
+    await partner.api.delete('/me').expect(204);
+    server.clock.advance(MINUTE_MS);
+    await server.runScheduledTask('send_follow_up_reminders');
+    expect(await server.db.$count(notifications)).toBe(0);
   });
 
   it("returns a member's percentage to the owner", async () => {

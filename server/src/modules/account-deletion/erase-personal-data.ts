@@ -3,7 +3,7 @@ import type { Database } from '../../db/connection.ts';
 import { oneTimeCodes, type User, users, wrongCodeAttempts } from '../../db/schema/accounts.ts';
 import { favourites } from '../../db/schema/catalog.ts';
 import { gettingStartedActions } from '../../db/schema/getting-started.ts';
-import { leadActivities } from '../../db/schema/leads.ts';
+import { leadActivities, leads } from '../../db/schema/leads.ts';
 import { notifications, notificationSettings } from '../../db/schema/notifications.ts';
 import { partnerPages } from '../../db/schema/partner-pages.ts';
 import { clabeChanges, payoutProfiles } from '../../db/schema/payout-profiles.ts';
@@ -29,6 +29,8 @@ export async function erasePersonalData(tx: Database, partner: User, now: Date):
     await tx.delete(table).where(eq(table.userId, partner.id));
   }
   await tx.delete(leadActivities).where(eq(leadActivities.partnerId, partner.id));
+  // The leads wait for the operator to reassign them; a reminder would refill the erased inbox.
+  await tx.update(leads).set({ followUpAt: null }).where(eq(leads.assignedTo, partner.id));
   await tx.delete(oneTimeCodes).where(eq(oneTimeCodes.email, partner.email));
   await tx.delete(wrongCodeAttempts).where(eq(wrongCodeAttempts.email, partner.email));
 
