@@ -8,6 +8,7 @@ import {
   createTestProduct,
   signInTestPartner,
 } from '../support/factories.ts';
+import { runContended } from '../support/lock-helpers.ts';
 import { buildSaleBody, createTestSale, postSale } from '../support/sale-factories.ts';
 import { useTestServer } from '../support/use-test-server.ts';
 
@@ -46,13 +47,6 @@ const closeSlot = (product) =>
   server.db.transaction((tx) =>
     markSlotClosed(tx, { productId: product.id, date: WEDNESDAY, slot: '09:00' }),
   );
-
-async function countBlockedConnections() {
-  const { rows } = await server.db.execute(sql`
-    select pid from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`);
-  return rows.length;
-}
 
 describe('GET /products/:id/availability', () => {
   it('reports null seats without a capacity', async () => {
@@ -172,13 +166,12 @@ describe('reserving seats for a sale', () => {
     const body = await buildSaleBody(server, { productId: product.id });
     const sellers = [partner, await createTestPartner(server)];
     // Blocking inserts, but not reads, keeps both requests in their transactions at the same time.
-    const { responses } = await server.db.transaction(async (tx) => {
-      await tx.execute(sql`lock table ${sales} in share mode`);
-      const pendingResponses = Promise.all(sellers.map((seller) => postSale(seller, body)));
-      await expect.poll(countBlockedConnections, { timeout: 10_000 }).toBe(2);
-      return { responses: pendingResponses };
-    });
-    expect((await responses).map(({ status }) => status).sort()).toEqual([201, 409]);
+    const responses = await runContended(
+      server,
+      (tx) => tx.execute(sql`lock table ${sales} in share mode`),
+      sellers.map((seller) => () => postSale(seller, body)),
+    );
+    expect(responses.map(({ status }) => status)).toEqual([201, 409]);
   });
 });
 

@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { commitProductChange } from './change-product.ts';
 import { getOperatorProduct } from './get-product.ts';
 import type { NewProduct } from './operator-schemas.ts';
-import { resolveZone } from './resolve-zone.ts';
+import { resolveProductZone } from './resolve-zone.ts';
 import { validateProduct } from './validate-product.ts';
 
 export async function createProduct(
@@ -19,12 +19,7 @@ export async function createProduct(
     dependencies,
     { operator, productId, action: 'product.create' },
     async (tx, now) => {
-      // Adopt an existing zone's spelling, so that `cancun` does not appear beside `Cancún`.
-      const zones = await tx.selectDistinct({ zone: products.zone }).from(products);
-      const zone = resolveZone(
-        zones.map((row) => row.zone),
-        product.zone,
-      );
+      const zone = await resolveProductZone(tx, productId, product.zone);
       await tx
         .insert(products)
         .values({ ...product, id: productId, zone, createdAt: now, updatedAt: now });

@@ -12,6 +12,7 @@ import {
   slotSchema,
 } from '../../http/field-schemas.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
+import { zoneSchema } from '../accounts/schemas.ts';
 import { createProductShape, MAX_PRICE_MXN } from './schemas.ts';
 
 export const MAX_PHOTO_COUNT = 10;
@@ -36,7 +37,7 @@ export const newProductSchema = z.object({
   description: createLocalizedSchema(createMultilineSchema(2000)),
   meetingPoint: createLocalizedSchema(createLineSchema(300)),
   category: z.enum(PRODUCT_CATEGORIES),
-  zone: createLineSchema(60),
+  zone: zoneSchema,
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
   priceAdultMxn: z.int().min(1).max(MAX_PRICE_MXN),

@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { commitProductChange, lockProduct } from './change-product.ts';
 import { getOperatorProduct } from './get-product.ts';
 import type { ProductChanges } from './operator-schemas.ts';
+import { resolveProductZone } from './resolve-zone.ts';
 import { validateProduct } from './validate-product.ts';
 
 export async function updateProduct(
@@ -27,9 +28,10 @@ export async function updateProduct(
     { operator, productId, action: 'product.update', details },
     async (tx, now) => {
       validateProduct({ ...(await lockProduct(tx, productId, now)), ...changes });
+      const zone = changes.zone && (await resolveProductZone(tx, productId, changes.zone));
       await tx
         .update(products)
-        .set({ ...changes, updatedAt: now })
+        .set({ ...changes, zone, updatedAt: now })
         .where(eq(products.id, productId));
     },
   );
