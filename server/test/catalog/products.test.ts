@@ -168,6 +168,18 @@ describe('GET /products/:id', () => {
   });
 });
 
+describe('GET /products/:id/name', () => {
+  it('comes in both languages', async () => {
+    const product = await createTestProduct(server);
+    expect((await partner.api.get(`/products/${product.id}/name`)).body).toEqual(product.name);
+  });
+
+  it('is not found for an inactive product', async () => {
+    const product = await createTestProduct(server, { active: false });
+    expect((await partner.api.get(`/products/${product.id}/name`)).status).toBe(404);
+  });
+});
+
 describe('GET /zones', () => {
   it('lists the zones of active products, largest first', async () => {
     for (const zone of ['Cancún', 'Tulum', 'Tulum']) await createTestProduct(server, { zone });

@@ -1,12 +1,18 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { leadActivities, leads } from '../../src/db/schema/leads.ts';
+import { PRIVACY_NOTICE_VERSION } from '../../src/domain/identity.ts';
 import { consumeRateLimit } from '../../src/http/rate-limit.ts';
 import {
   ADDRESS_RATE_LIMIT,
   PARTNER_RATE_LIMIT,
 } from '../../src/modules/partner-pages/submit-inquiry.ts';
-import { createApiClient, createTestPartner, createTestProduct } from '../support/factories.ts';
+import {
+  createApiClient,
+  createTestOperator,
+  createTestPartner,
+  createTestProduct,
+} from '../support/factories.ts';
 import { createTestLead } from '../support/lead-factories.ts';
 import { createTestPage, postTestInquiry } from '../support/partner-page-factories.ts';
 import { listNotifications } from '../support/payment-helpers.ts';
@@ -42,6 +48,15 @@ describe('a valid inquiry', () => {
         arrivalDate: '2027-01-14',
         partySize: 4,
       },
+    ]);
+  });
+
+  it("records the consent with the privacy notice's version", async () => {
+    const { page } = await createTestPage(server);
+    await postTestInquiry(server, page);
+    const operator = await createTestOperator(server);
+    expect((await operator.api.get('/operator/leads')).body.items).toMatchObject([
+      { privacyNoticeVersion: PRIVACY_NOTICE_VERSION },
     ]);
   });
 

@@ -6,9 +6,13 @@ import type { RealtimeEvent } from '../../src/domain/realtime-event.ts';
 export async function connectTestSocket(server: { url: string }, sessionToken: string) {
   const socket = new WebSocket(`${server.url.replace('http', 'ws')}/realtime`);
   await once(socket, 'open');
+  // An event can arrive in the same packet as `ready`, before an awaiting caller resumes.
+  const events: RealtimeEvent[] = [];
+  socket.on('message', (data) => {
+    const message = JSON.parse(String(data));
+    if (message.type !== 'ready') events.push(message);
+  });
   socket.send(JSON.stringify({ type: 'auth', token: sessionToken }));
   await once(socket, 'message');
-  const events: RealtimeEvent[] = [];
-  socket.on('message', (message) => events.push(JSON.parse(String(message))));
   return { socket, events };
 }

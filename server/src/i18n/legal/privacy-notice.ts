@@ -51,7 +51,7 @@ export const privacyNoticeText: LegalText = {
       {
         heading: 'Cambios',
         paragraphs: [
-          'Publicaremos aquí cada versión nueva. Al verificar tu identidad registramos la versión que aceptaste.',
+          'Publicaremos aquí cada versión nueva. Al verificar tu identidad o enviar una solicitud, registramos la versión que aceptaste.',
         ],
       },
     ],
@@ -105,7 +105,7 @@ export const privacyNoticeText: LegalText = {
       {
         heading: 'Changes',
         paragraphs: [
-          'We will publish each new version here. When you verify your identity we record the version you accepted.',
+          'We will publish each new version here. When you verify your identity or send a request, we record the version you accepted.',
         ],
       },
     ],

@@ -63,6 +63,16 @@ export const catalogRoutes = [
   }),
   defineRoute({
     method: 'get',
+    path: '/products/:id/name',
+    summary: "An active product's name in each language, for a message to a lead",
+    access: 'partner',
+    params: idParamsSchema,
+    response: z.object({ es: z.string(), en: z.string() }),
+    handle: async ({ dependencies, params }) =>
+      (await getActiveProduct(dependencies, params.id)).name,
+  }),
+  defineRoute({
+    method: 'get',
     path: '/products/:id/availability',
     summary: "A product's open departures, by default for the whole booking window",
     access: 'partner',

@@ -1,13 +1,12 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { users } from '../../db/schema/accounts.ts';
 import type { Lead } from '../../db/schema/leads.ts';
 import { createValidationError } from '../../errors.ts';
+import { isActivePartner } from '../accounts/active-partner.ts';
 import { createNotifications } from '../notifications/create-notifications.ts';
 import { buildLeadNotification } from './lead-notification.ts';
 import { recordActivity } from './record-activity.ts';
-
-export const isActivePartner = and(isNull(users.deletedAt), isNull(users.suspendedAt));
 
 export async function assertAssignable(tx: Database, partnerId: string): Promise<void> {
   if ((await tx.$count(users, and(eq(users.id, partnerId), isActivePartner))) > 0) return;

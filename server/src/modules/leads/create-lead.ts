@@ -2,10 +2,11 @@ import { getOnlyRow } from '../../db/query-helpers.ts';
 import { type Lead, leads } from '../../db/schema/leads.ts';
 import type { Operator } from '../../db/schema/operators.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { PRIVACY_NOTICE_VERSION } from '../../domain/identity.ts';
+import { buildLeadSearchText } from '../../domain/lead-search.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
 import { assertNoDuplicate } from './assert-no-duplicate.ts';
 import { announceAssignment, assertAssignable } from './assignment.ts';
-import { buildSearchText } from './lead-filters.ts';
 import type { NewLead } from './operator-schemas.ts';
 
 type LeadOrigin =
@@ -32,7 +33,9 @@ export async function createLead(
         ...fields,
         locale: fields.locale ?? (fields.phone.startsWith('+52') ? 'es' : 'en'),
         productId: isFromPartnerPage ? origin.productId : undefined,
-        searchText: buildSearchText(fields),
+        // The inquiry form is refused without the traveller's consent.
+        privacyNoticeVersion: isFromPartnerPage ? PRIVACY_NOTICE_VERSION : undefined,
+        searchText: buildLeadSearchText(fields),
         source: origin.source,
         state: 'new',
         assignedAt: now,

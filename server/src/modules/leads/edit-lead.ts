@@ -2,11 +2,11 @@ import type { Database } from '../../db/connection.ts';
 import type { Lead } from '../../db/schema/leads.ts';
 import type { Operator } from '../../db/schema/operators.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { buildLeadSearchText } from '../../domain/lead-search.ts';
 import { createConflictError, createNotFoundError } from '../../errors.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
 import { assertNoDuplicate } from './assert-no-duplicate.ts';
 import { announceAssignment, assertAssignable } from './assignment.ts';
-import { buildSearchText } from './lead-filters.ts';
 import { lockLead } from './lock-lead.ts';
 import type { LeadEdit } from './operator-schemas.ts';
 import { publishLeadUpdate } from './record-activity.ts';
@@ -54,7 +54,7 @@ export async function editLead(
       await assertNoDuplicate(tx, { phone: fields.phone });
     }
 
-    const searchText = buildSearchText({ ...lead, ...fields });
+    const searchText = buildLeadSearchText({ ...lead, ...fields });
     const editedLead = await saveLeadChanges(tx, lead, { ...fields, searchText });
     await publishLeadUpdate(tx, lead);
     await recordAuditEntry(tx, {

@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, DAY_MS } from '../../domain/calendar.ts';
 import { idSchema } from '../../http/field-schemas.ts';
 import { decodeCursor, toPage } from '../../http/pagination.ts';
-import { isActivePartner } from './assignment.ts';
+import { isActivePartner } from '../accounts/active-partner.ts';
 import { countWhere } from './count-leads.ts';
 import { isOpen, matchLeadFilter } from './lead-filters.ts';
 import type { AssigneeListQuery } from './operator-schemas.ts';

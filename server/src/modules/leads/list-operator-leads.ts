@@ -5,7 +5,7 @@ import { leads } from '../../db/schema/leads.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { createNotFoundError } from '../../errors.ts';
 import { matchOlderThanCursor, toPage } from '../../http/pagination.ts';
-import { isActivePartner } from './assignment.ts';
+import { isActivePartner } from '../accounts/active-partner.ts';
 import { matchLeadFilter, matchLeadSearch } from './lead-filters.ts';
 import type { OperatorLeadListQuery } from './operator-schemas.ts';
 

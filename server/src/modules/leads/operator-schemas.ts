@@ -12,6 +12,7 @@ import {
   phoneSchema,
 } from '../../http/field-schemas.ts';
 import { pageQuerySchema } from '../../http/pagination.ts';
+import { zoneSchema } from '../accounts/schemas.ts';
 import { leadFieldsSchema, leadListQuerySchema } from './schemas.ts';
 
 export const newLeadSchema = z.object({
@@ -44,12 +45,22 @@ export type OperatorLeadListQuery = z.output<typeof operatorLeadListQuerySchema>
 
 export const assigneeListQuerySchema = pageQuerySchema.extend({
   partnerType: z.enum(PARTNER_TYPES).optional(),
-  zone: createLineSchema(60).optional(),
+  zone: zoneSchema.optional(),
 });
 export type AssigneeListQuery = z.output<typeof assigneeListQuerySchema>;
 
 export const operatorLeadSchema = leadFieldsSchema
-  .extend({ assigneeName: z.string(), isAssigneeActive: z.boolean(), createdAt: z.date() })
+  .extend({
+    assigneeName: z.string(),
+    isAssigneeActive: z.boolean(),
+    privacyNoticeVersion: z
+      .string()
+      .nullable()
+      .meta({
+        description: 'The notice that the traveller accepted on the inquiry form, at createdAt',
+      }),
+    createdAt: z.date(),
+  })
   .meta({ id: 'OperatorLead' });
 
 export const assigneeSchema = z

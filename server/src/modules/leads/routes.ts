@@ -7,7 +7,6 @@ import { addNote } from './add-note.ts';
 import { countLeads } from './count-leads.ts';
 import { deleteNote } from './delete-note.ts';
 import { getLead } from './get-lead.ts';
-import { getProductName } from './get-product-name.ts';
 import { listLeads } from './list-leads.ts';
 import { recordContact } from './record-contact.ts';
 import {
@@ -102,14 +101,5 @@ export const leadRoutes = [
       await deleteNote(dependencies, key, params.noteId);
       return getLead(dependencies, key, locale);
     },
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/products/:id/name',
-    summary: "An active product's name in each language, for a message to a lead",
-    access: 'partner',
-    params: idParamsSchema,
-    response: z.object({ es: z.string(), en: z.string() }),
-    handle: ({ dependencies, params }) => getProductName(dependencies, params.id),
   }),
 ];

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { users } from '../../db/schema/accounts.ts';
 import { partnerPages } from '../../db/schema/partner-pages.ts';
-import { isActivePartner } from '../leads/assignment.ts';
+import { isActivePartner } from '../accounts/active-partner.ts';
 import { SLUG_PATTERN } from './slug.ts';
 
 /** The page at `slug`, in any letter case, if it is turned on and its partner may sell. */
