@@ -14,21 +14,25 @@ interface PhoneLibrary<Country> {
   ): { number: string; isValid(): boolean } | undefined;
 }
 
+/** `011` is North America's exit code, but also starts the national numbers of São Paulo, for one. */
+export function hasAmbiguousPrefix(text: string): boolean {
+  return /^[^\d+]*011/.test(text);
+}
+
 /** Parses a country selector and a number to E.164. A country code in `text` wins over `country`. */
 export function createPhoneInputParser<Country>(library: PhoneLibrary<Country>) {
   const parseInternationalPhone = createPhoneParser(library.parsePhoneNumberFromString);
+
   return ({ country, text }: { country: Country | null; text: string }): ParseResult => {
     const result = parseInternationalPhone(text);
-    if ('value' in result || !country || result.errorCode === 'required') return result;
+    if (!country || ('errorCode' in result && result.errorCode === 'required')) return result;
     // The first form drops Mexico's retired prefixes; the second allows a repeated country code.
-    const candidates = [
+    const nationalForms = [
       `+${library.getCountryCallingCode(country)}${text}`,
       library.parsePhoneNumberFromString(text, country)?.number ?? '',
     ];
-    return (
-      candidates.map(parseInternationalPhone).find((candidate) => 'value' in candidate) ?? {
-        errorCode: 'invalid_phone',
-      }
-    );
+    const forms = hasAmbiguousPrefix(text) ? [...nationalForms, text] : [text, ...nationalForms];
+    const validResult = forms.map(parseInternationalPhone).find((form) => 'value' in form);
+    return validResult ?? { errorCode: 'invalid_phone' };
   };
 }
