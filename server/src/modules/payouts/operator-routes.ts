@@ -25,6 +25,7 @@ import {
   payoutRunInputSchema,
   payoutRunPreviewSchema,
   payoutRunSchema,
+  transferFileQuerySchema,
 } from './operator-schemas.ts';
 import { previewPayoutRun } from './preview-run.ts';
 import { recordBatchResult, recordPayoutResult } from './record-results.ts';
@@ -91,9 +92,10 @@ export const payoutOperatorRoutes = [
     summary: "A batch's transfer file",
     access: 'admin',
     params: idParamsSchema,
+    query: transferFileQuerySchema,
     responseContentType: 'text/csv',
-    handle: async ({ dependencies, operator, params, response }) =>
-      sendCsv(response, await exportBatchCsv(dependencies, operator, params.id)),
+    handle: async ({ dependencies, operator, params, query, response }) =>
+      sendCsv(response, await exportBatchCsv(dependencies, operator, params.id, query.format)),
   }),
   defineRoute({
     method: 'post',

@@ -53,7 +53,15 @@ export const operatorPayoutQuerySchema = pageQuerySchema.extend({
 export type PayoutQuery = z.output<typeof operatorPayoutQuerySchema>;
 
 export const operatorPayoutSchema = payoutSchema
-  .extend({ partnerName: z.string(), partnerEmail: z.string(), batchId: z.string().nullable() })
+  .extend({
+    partnerName: z.string(),
+    partnerEmail: z.string(),
+    partnerDeletedAt: z
+      .date()
+      .nullable()
+      .meta({ description: 'A deleted account has no CLABE, so its payouts stay held' }),
+    batchId: z.string().nullable(),
+  })
   .meta({ id: 'OperatorPayout' });
 
 const attemptShape = {
@@ -104,6 +112,17 @@ export const payoutBatchDetailSchema = payoutBatchProgressSchema.extend({
     }),
   ),
 });
+
+export const transferFileQuerySchema = z.object({
+  format: z
+    .enum(['plain', 'excel'])
+    .default('plain')
+    .meta({
+      description:
+        'plain is for an importer; excel writes the CLABE as ="…", which a spreadsheet keeps as text',
+    }),
+});
+export type TransferFileFormat = z.output<typeof transferFileQuerySchema>['format'];
 
 export const batchResultSchema = z.object({
   state: z.enum(['paid', 'failed']),
