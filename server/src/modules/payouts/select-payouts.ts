@@ -15,6 +15,7 @@ export async function selectPayouts(db: Database, condition: SQL | undefined, li
       ...getTableColumns(payouts),
       partnerName: users.name,
       partnerEmail: users.email,
+      partnerDeletedAt: users.deletedAt,
       status: payoutStatusExpression,
       cfdiStatus: cfdiStatusExpression,
       clabe: sql<string | null>`coalesce(${payoutAttempts.clabe}, ${payoutProfiles.clabe})`,
