@@ -193,6 +193,12 @@ describe('answering', () => {
     );
   });
 
+  it('accepts a repeated decline, so that a lost response can be retried', async () => {
+    const { invitee, invitationPath } = await createInvitedTeam();
+    await invitee.api.post(`${invitationPath}/decline`);
+    expect((await invitee.api.post(`${invitationPath}/decline`)).status).toBe(204);
+  });
+
   it('refuses to accept a declined invitation', async () => {
     const { invitee, invitationPath } = await createInvitedTeam();
     await invitee.api.post(`${invitationPath}/decline`);

@@ -8,7 +8,7 @@ import { createNotifications } from '../notifications/create-notifications.ts';
 import { assertUnanswered, lockReceivedInvitation } from './lock-received-invitation.ts';
 import { publishTeamUpdate } from './publish-team-update.ts';
 
-/** Declining a revoked invitation only removes it from the invitee's list. */
+/** Idempotent. Declining a revoked invitation only removes it from the invitee's list. */
 export function declineInvitation(
   { db, clock }: Dependencies,
   invitee: User,
@@ -16,6 +16,7 @@ export function declineInvitation(
 ): Promise<void> {
   return db.transaction(async (tx) => {
     const { invitation, team } = await lockReceivedInvitation(tx, invitee, invitationId);
+    if (invitation.state === 'declined') return;
     assertUnanswered(invitation);
     const now = clock.getTime();
     await tx
