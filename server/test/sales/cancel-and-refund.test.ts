@@ -7,7 +7,7 @@ import {
   markTestSaleNoShow,
   refundTestSale,
 } from '../support/check-in-factories.ts';
-import { signInTestPartner } from '../support/factories.ts';
+import { createTestOperator, signInTestPartner } from '../support/factories.ts';
 import {
   createOpenedSale,
   deleteQueuedJobs,
@@ -211,6 +211,20 @@ describe('reconciliation', () => {
     clock.advance(DAY_MS);
     await runReconciliation(server);
     expect((await readPaymentStatus(server, sale)).state).toBe('paid');
+  });
+
+  it('reads a paid intent again after an old sale is rescheduled', async () => {
+    const { sale, intentId } = await createPaidSale();
+    clock.setTime('2027-02-13T12:00:00-05:00');
+    await runReconciliation(server);
+    const admin = await createTestOperator(server);
+    await admin.api
+      .post(`/operator/sales/${sale.id}/reschedule`)
+      .send({ date: '2027-02-20', slot: '09:00' })
+      .expect(200);
+    await gateway.overwriteIntent(intentId, { state: 'refunded' });
+    await runReconciliation(server);
+    expect((await readPaymentStatus(server, sale)).state).toBe('refunded');
   });
 
   it('completes a refund whose job was lost', async () => {

@@ -10,7 +10,12 @@ export async function moveSale(
   sale: Sale,
   { date, slot, now }: { date: string; slot: string; now: Date },
 ): Promise<Sale> {
-  const rows = await tx.update(sales).set({ date, slot }).where(eq(sales.id, sale.id)).returning();
+  // Reconciliation stops 30 days after the former date; a due sync schedules it for the new one.
+  const rows = await tx
+    .update(sales)
+    .set({ date, slot, intentSyncDueAt: now })
+    .where(eq(sales.id, sale.id))
+    .returning();
   await tx.insert(saleEvents).values({ saleId: sale.id, type: 'rescheduled', createdAt: now });
   await publishSaleUpdate(tx, sale.id);
   return getOnlyRow(rows);
