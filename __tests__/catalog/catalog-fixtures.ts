@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@domain/text';
-import type { Product, SlotAvailability } from '@/store/api/catalog';
+import type { Product, ProductPhoto, SlotAvailability } from '@/store/api/catalog';
 import { createPage, mockApi } from '../support/mock-api';
 
 /** 1,500 MXN an adult and 900 a child, with 10% commission. */
@@ -46,9 +46,14 @@ export function createProduct(overrides: Partial<Product> = {}): Product {
   };
 }
 
-export function createPhoto(id: string): Product['photos'][number] {
+export function createPhoto(id: string): ProductPhoto {
   const url = `https://sacbe.test/files/${id}`;
   return { id, cardUrl: `${url}-card`, heroUrl: `${url}-hero`, placeholderHash: 'AAAA' };
+}
+
+/** The name that begins a product card's accessibility label. */
+export function getProductName(card: { props: { accessibilityLabel?: string } }) {
+  return card.props.accessibilityLabel?.split(',')[0];
 }
 
 interface MockCatalogOptions {

@@ -1,9 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { CatalogScreen } from '@/app/catalog/catalog-screen';
 import { mockApi } from '../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { createProduct, mockCatalog } from './catalog-fixtures';
 import { pressControl } from './press-control';
+import { waitForQueries } from './wait-for-queries';
+
+jest.useFakeTimers();
 
 const PICK = createProduct({ id: 'a', name: 'Airport transfer', partnerTypes: ['driver'] });
 const OTHER_PRODUCT = createProduct({ id: 'b', name: 'Hidden cenote', partnerTypes: [] });
@@ -13,12 +16,15 @@ async function renderCatalog({ partnerType = 'driver', isPageEnabled = true } = 
   mockCatalog([PICK, OTHER_PRODUCT]);
   mockApi.onGet('/personal-page').reply(200, { isEnabled: isPageEnabled });
   await renderScreen(CatalogScreen, { me: { partnerType }, routeNames: ['PersonalPage'] });
-  await screen.findByText('Hidden cenote');
-  // FlashList finishes its first layout in the next frame.
-  await act(() => new Promise(requestAnimationFrame));
+  await waitForQueries();
 }
 
 describe('a featured product', () => {
+  it("is under a title that names the partner's type", async () => {
+    await renderCatalog();
+    expect(screen.getByRole('heading', { name: 'Picked for drivers' })).toBeOnTheScreen();
+  });
+
   it('is not repeated in the recommended list', async () => {
     await renderCatalog();
     expect(screen.getAllByText('Airport transfer')).toHaveLength(1);

@@ -1,13 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { addDays, getDayOfWeek, toCancunDate } from '@domain/calendar';
+import { addDays, getDayOfWeek } from '@domain/calendar';
 import { CatalogScreen } from '@/app/catalog/catalog-screen';
 import * as productSummary from '@/components/catalog/use-product-summary';
 import { invalidateQueryRoots } from '@/store/query-client';
 import { mockApi } from '../support/mock-api';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
-import { createPhoto, createProduct, mockCatalog } from './catalog-fixtures';
+import { createPhoto, createProduct, getProductName, mockCatalog } from './catalog-fixtures';
 import { pressControl } from './press-control';
+import { waitForQueries } from './wait-for-queries';
+
+jest.useFakeTimers({ now: new Date('2027-01-11T14:41:00Z') });
 
 const CATAMARAN = createProduct({ id: 'a', name: 'Catamarán', tags: ['families'] });
 const CENOTE = createProduct({
@@ -20,26 +23,24 @@ const CENOTE = createProduct({
 });
 const RUINS = createProduct({ id: 'c', name: 'Ruins', category: 'tour', zone: 'Tulum' });
 const PRODUCTS = [CATAMARAN, CENOTE, RUINS];
-const TOMORROW = addDays(toCancunDate(new Date()), 1);
+const TOMORROW = '2027-01-12';
 
 async function renderCatalog(products = PRODUCTS, { me = {}, ...options } = {}) {
   mockCatalog(products, options);
   await renderScreen(CatalogScreen, { me, routeNames: ['Product', 'NewSale'] });
-  await waitFor(() => expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen());
-  // FlashList finishes its first layout in the next frame.
-  await act(() => new Promise(requestAnimationFrame));
+  await waitForQueries();
 }
 
 /** FlashList recycles cells, so their position on screen decides the order, not the tree. */
-function listProductNames(): string[] {
+function listProductNames() {
   const getTop = (element) => element.props.style?.top ?? getTop(element.parent);
   return screen
     .queryAllByRole('button', { name: /, From / })
     .sort((first, second) => getTop(first) - getTop(second))
-    .map((row) => row.props.accessibilityLabel.split(',')[0]);
+    .map(getProductName);
 }
 
-const search = (text: string) =>
+const typeSearch = (text: string) =>
   act(async () => fireEvent.changeText(screen.getByRole('searchbox'), text));
 
 describe('browsing', () => {
@@ -78,7 +79,6 @@ describe('browsing', () => {
     await renderCatalog([CATAMARAN, { ...CENOTE, partnerTypes: ['driver'] }], {
       me: { partnerType: 'driver' },
     });
-    expect(screen.getByRole('heading', { name: 'Picked for drivers' })).toBeOnTheScreen();
     await pressControl('See all');
     expect(listProductNames()).toEqual(['Hidden cenote']);
   });
@@ -103,7 +103,7 @@ describe('browsing', () => {
     const listPhotos = () =>
       screen.UNSAFE_getAllByType(Image).filter((image) => image.props.recyclingKey);
     fireEvent(listPhotos()[0], 'error', { nativeEvent: { error: 'HTTP 404' } });
-    await search('cenote');
+    await typeSearch('cenote');
     expect(listPhotos().map((image) => image.props.source.uri)).toEqual([createPhoto('b').cardUrl]);
   });
 });
@@ -139,39 +139,39 @@ describe('search', () => {
   it.each([true, false])('finds "Catamarán" by "catamaran" when online is %s', async (isOnline) => {
     await renderCatalog();
     setOnline(isOnline);
-    await search('catamaran');
+    await typeSearch('catamaran');
     expect(listProductNames()).toEqual(['Catamarán']);
   });
 
   it('renders no unchanged row again on a keystroke', async () => {
     await renderCatalog();
-    await search('cata');
+    await typeSearch('cata');
     const summarySpy = jest.spyOn(productSummary, 'useProductSummary');
-    await search('catam');
+    await typeSearch('catam');
     expect(summarySpy).not.toHaveBeenCalled();
-    await search('');
+    await typeSearch('');
     expect(summarySpy).toHaveBeenCalledWith(CENOTE);
   });
 
   it('points to a match in another zone', async () => {
     await renderCatalog();
-    await search('ruins');
+    await typeSearch('ruins');
     await pressControl('See 1 in other zones');
     expect(listProductNames()).toEqual(['Ruins']);
   });
 
   it('clears a search that matches nothing', async () => {
     await renderCatalog();
-    await search('skydive');
+    await typeSearch('skydive');
     await pressControl('Clear filters');
     expect(listProductNames()).toEqual(['Catamarán', 'Hidden cenote']);
   });
 
   it('repeats a recent search', async () => {
     await renderCatalog();
-    await search('hidden');
+    await typeSearch('hidden');
     fireEvent(screen.getByRole('searchbox'), 'blur');
-    await search('');
+    await typeSearch('');
     fireEvent(screen.getByRole('searchbox'), 'focus');
     await pressControl('hidden');
     expect(listProductNames()).toEqual(['Hidden cenote']);

@@ -1,27 +1,35 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { ProductPhotosScreen } from '@/app/catalog/product-photos-screen';
-import { ProductPickerScreen } from '@/app/catalog/product-picker-screen';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { Dimensions } from 'react-native';
 import { ProductScreen } from '@/app/catalog/product-screen';
+import type { Product } from '@/store/api/catalog';
 import { mockPersonalPage, PAGE } from '../personal-page/fixtures';
 import { mockApi } from '../support/mock-api';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
-import { createPhoto, createProduct, mockCatalog } from './catalog-fixtures';
+import { createPhoto, createProduct, getProductName, mockCatalog } from './catalog-fixtures';
 import { pressControl } from './press-control';
+import { waitForQueries } from './wait-for-queries';
+
+jest.useFakeTimers({ now: new Date('2027-01-11T14:41:00Z') });
 
 const AVAILABILITY = [
-  { date: '2099-01-14', slot: '09:00', remainingSeatCount: 1 },
-  { date: '2099-01-14', slot: '14:00', remainingSeatCount: 2 },
+  { date: '2027-01-14', slot: '09:00', remainingSeatCount: 1 },
+  { date: '2027-01-14', slot: '14:00', remainingSeatCount: 2 },
 ];
 
-async function renderProduct(overrides = {}, { me = {}, prefill = {}, ...options } = {}) {
+async function renderProduct(
+  overrides = {},
+  { me = {}, prefill = {}, otherProducts = [] as Product[], ...options } = {},
+) {
   const product = createProduct(overrides);
-  mockCatalog([product], { availability: AVAILABILITY, ...options });
+  mockCatalog([product, ...otherProducts], { availability: AVAILABILITY, ...options });
   const result = await renderScreen(ProductScreen, {
     params: { productId: product.id, prefill },
     me,
-    routeNames: ['NewSale', 'Identity', 'ProductPhotos'],
+    routeNames: ['NewSale', 'Identity', 'Product', 'ProductPhotos'],
   });
   await screen.findByRole('heading', { name: product.name });
+  await waitForQueries();
   return result;
 }
 
@@ -48,6 +56,23 @@ describe('the commission preview', () => {
     await renderProduct();
     await pressControl('Hide commission');
     expect(screen.getByText('MX$3,000')).toBeOnTheScreen();
+  });
+});
+
+describe('the footer on a short phone', () => {
+  const tallWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { ...tallWindow, height: 568 } }));
+  afterEach(() => act(() => Dimensions.set({ window: tallWindow })));
+
+  it('repeats the earning, whose preview is below the fold', async () => {
+    await renderProduct();
+    expect(screen.getByText('Earn $300')).toBeOnTheScreen();
+  });
+
+  it('omits the earning while commission is hidden', async () => {
+    await renderProduct();
+    await pressControl('Hide commission');
+    expect(screen.queryByText('Earn $300')).not.toBeOnTheScreen();
   });
 });
 
@@ -79,7 +104,7 @@ describe('"Create sale"', () => {
     await pressControl(/14:00, 2 seats left/, 'radio');
     await pressControl('Create sale');
     expect(getCurrentRoute()?.params).toMatchObject({
-      prefill: { date: '2099-01-14', slot: '14:00' },
+      prefill: { date: '2027-01-14', slot: '14:00' },
     });
   });
 
@@ -117,6 +142,26 @@ describe('the details', () => {
     expect(screen.getByText('Marina Punta Norte, pier 2')).toBeOnTheScreen();
   });
 
+  it('shows the address without a map while offline', async () => {
+    await renderProduct();
+    setOnline(false);
+    expect(screen.queryByTestId('map')).not.toBeOnTheScreen();
+  });
+
+  it('tries a failed map again after reconnecting', async () => {
+    await renderProduct();
+    fireEvent(screen.getByTestId('map'), 'error');
+    setOnline(false);
+    setOnline(true);
+    await waitForQueries();
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
+  });
+
+  it('names the date when no departure follows it', async () => {
+    await renderProduct({}, { prefill: { date: '2027-02-01' } });
+    expect(screen.getByText(/^No departure from 1 Feb/)).toBeOnTheScreen();
+  });
+
   it('shares the public page without the commission', async () => {
     const { services } = await renderProduct();
     await pressControl('Share');
@@ -142,11 +187,40 @@ describe('the details', () => {
 });
 
 describe('favourites', () => {
+  /** Keeps every favourites request pending. Returns the function that answers them. */
+  function deferFavouriteResponses() {
+    let resolveResponse: (response: [number, object]) => void;
+    const response = new Promise<[number, object]>((resolve) => (resolveResponse = resolve));
+    mockApi.resetHandlers();
+    mockApi.onAny(/^\/favourites/).reply(() => response);
+    return (status: number) => {
+      resolveResponse([status, { productIds: [] }]);
+      return waitForQueries();
+    };
+  }
+
   it('saves a favourite on the server', async () => {
     await renderProduct();
     await pressControl('Add to favourites');
-    await screen.findByRole('button', { name: 'Remove from favourites' });
+    await waitForQueries();
     expect(mockApi.history.put).toMatchObject([{ url: '/favourites/product-1' }]);
+  });
+
+  it('fills the heart before the server answers', async () => {
+    await renderProduct();
+    const sendResponse = deferFavouriteResponses();
+    await pressControl('Add to favourites');
+    expect(await screen.findByRole('button', { name: 'Remove from favourites' })).toBeOnTheScreen();
+    await sendResponse(204);
+  });
+
+  it('restores the heart when two overlapping requests both fail', async () => {
+    await renderProduct();
+    const sendResponse = deferFavouriteResponses();
+    await pressControl('Add to favourites');
+    await pressControl('Remove from favourites');
+    await sendResponse(500);
+    expect(screen.getByRole('button', { name: 'Add to favourites' })).toBeOnTheScreen();
   });
 
   it('restores the heart and says why when offline', async () => {
@@ -158,43 +232,45 @@ describe('favourites', () => {
   });
 });
 
-describe('photos', () => {
+describe('the gallery', () => {
   const photos = [createPhoto('a'), createPhoto('b')];
 
-  it('opens the viewer from the gallery', async () => {
+  it('opens the viewer at the pressed photo', async () => {
     await renderProduct({ photos });
     await pressControl('Enlarge photo 1 of 2');
     expect(getCurrentRoute()).toMatchObject({ name: 'ProductPhotos', params: { index: 0 } });
   });
 
-  it('starts the viewer at the pressed photo', async () => {
-    await renderScreen(ProductPhotosScreen, { params: { photos, index: 1 } });
-    expect(screen.getByText('Photo 2 of 2')).toBeOnTheScreen();
+  it('draws the cached card size under the hero size', async () => {
+    const photo = createPhoto('a');
+    await renderProduct({ photos: [photo] });
+    const urls = screen.UNSAFE_getAllByType(Image).map((image) => image.props.source.uri);
+    expect(urls).toEqual([photo.cardUrl, photo.heroUrl]);
   });
 });
 
-describe('the product picker', () => {
-  const prefill = { customerName: 'Emily Carter', leadId: 'lead-1' };
+describe('similar products', () => {
+  const otherProducts = [
+    createProduct({ id: 'a', name: 'Tulum sail', zone: 'Tulum' }),
+    createProduct({ id: 'b', name: 'Sunset sail' }),
+    createProduct({ id: 'c', name: 'Ruins', category: 'tour' }),
+  ];
 
-  async function renderPicker() {
-    mockCatalog([createProduct({ zone: 'Tulum' })]);
-    await renderScreen(ProductPickerScreen, { params: { prefill }, routeNames: ['NewSale'] });
-    await screen.findByText('Isla Mujeres by catamaran');
-  }
-
-  it('forwards its prefill to the sale form', async () => {
-    await renderPicker();
-    await pressControl(/^Isla Mujeres/);
-    expect(getCurrentRoute()).toMatchObject({
-      name: 'NewSale',
-      params: { productId: 'product-1', prefill },
-    });
+  it('lists the others of the category, those of the same zone first', async () => {
+    await renderProduct({}, { otherProducts });
+    expect(screen.getAllByRole('button', { name: /, From / }).map(getProductName)).toEqual([
+      'Sunset sail',
+      'Tulum sail',
+    ]);
   });
 
-  it('explains why it cannot continue offline', async () => {
-    await renderPicker();
-    setOnline(false);
-    await pressControl(/^Isla Mujeres/);
-    expect(await screen.findByText('Connect to create a sale.')).toBeOnTheScreen();
+  it('opens one with the same party and prefill', async () => {
+    await renderProduct({}, { otherProducts, prefill: { leadId: 'lead-1' } });
+    await pressControl('Increase: Adults');
+    await pressControl(/^Sunset sail/);
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Product',
+      params: { productId: 'b', prefill: { adults: 3, leadId: 'lead-1' } },
+    });
   });
 });

@@ -37,6 +37,9 @@ export function ProductScreen({ route, navigation }: ScreenProps<'Product'>) {
         onOpenPhoto={(index) =>
           navigation.navigate('ProductPhotos', { photos: product.photos, index })
         }
+        onOpenProduct={(id, nextPrefill) =>
+          navigation.push('Product', { productId: id, prefill: nextPrefill })
+        }
       />
     );
   }

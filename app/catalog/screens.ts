@@ -1,4 +1,4 @@
-import type { Product } from '@/store/api/catalog';
+import type { ProductPhoto } from '@/store/api/catalog';
 import type { SalePrefill } from '../navigation/routes';
 import { ProductPhotosScreen } from './product-photos-screen';
 import { ProductPickerScreen } from './product-picker-screen';
@@ -6,7 +6,7 @@ import { ProductScreen } from './product-screen';
 
 export type CatalogParams = {
   Product: { productId: string; prefill?: SalePrefill };
-  ProductPhotos: { photos: Product['photos']; index: number };
+  ProductPhotos: { photos: ProductPhoto[]; index: number };
   ProductPicker: { prefill?: SalePrefill };
 };
 

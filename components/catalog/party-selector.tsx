@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Stepper } from '@/components/ui/stepper';
 import { Text } from '@/components/ui/text';
 import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
+import { useIsCompactWidth } from '@/hooks/use-is-compact-width';
 import type { Product } from '@/store/api/catalog';
 
 interface PartySelectorProps {
@@ -31,6 +32,7 @@ function PartyLabel({ label, detail }: { label: string; detail: string }) {
 export function PartySelector({ product, party, onChange, footer }: PartySelectorProps) {
   const { t } = useTranslation();
   const { formatPrice } = useCommissionVisibility();
+  const isCompact = useIsCompactWidth();
   const { minimumAge, maximumChildAge } = product;
   const acceptsChildren = !isAdultsOnly(product);
 
@@ -41,7 +43,9 @@ export function PartySelector({ product, party, onChange, footer }: PartySelecto
   const childAges =
     maximumChildAge !== null &&
     t('catalog.party.childAges', { minAge: minimumAge ?? 0, maxAge: maximumChildAge });
-  const childDetail = [describePrice(product.priceChildMxn), childAges].filter(Boolean).join(' · ');
+  const childDetail = [describePrice(product.priceChildMxn), childAges]
+    .filter(Boolean)
+    .join(isCompact ? '\n' : ' · ');
 
   return (
     <Card>

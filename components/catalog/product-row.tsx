@@ -16,7 +16,16 @@ export interface ProductCardProps {
   onPress: (product: Product) => void;
 }
 
-export const ProductRow = memo(function ProductRow({ product, onPress }: ProductCardProps) {
+interface ProductRowProps extends ProductCardProps {
+  /** Set it to false where the earning for a whole party is shown beside the row. */
+  hasEarning?: boolean;
+}
+
+export const ProductRow = memo(function ProductRow({
+  product,
+  onPress,
+  hasEarning = true,
+}: ProductRowProps) {
   const { t } = useTranslation();
   const { facts, price, earning, accessibilityLabel } = useProductSummary(product);
   return (
@@ -39,7 +48,7 @@ export const ProductRow = memo(function ProductRow({ product, onPress }: Product
           <Text variant="caption" color="textSecondary">
             {t('catalog.from')} <Text weight="semibold">{price}</Text>
           </Text>
-          {earning ? <Pill tone="success" label={earning} /> : null}
+          {hasEarning && earning ? <Pill tone="success" label={earning} /> : null}
         </Row>
       </Column>
     </Card>

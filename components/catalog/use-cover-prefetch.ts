@@ -5,6 +5,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { useMe } from '@/store/api/account';
 import { useCatalog } from '@/store/api/catalog';
 import { reportError } from '@/store/report-error';
+import { sortZoneFirst } from './zone-order';
 
 /** Bounds the download to a few megabytes. Offline, the other products show their placeholder. */
 const MAX_PHOTO_COUNT = 80;
@@ -17,8 +18,7 @@ export function useCoverPrefetch(): void {
 
   useEffect(() => {
     if (!catalog || !isOnline) return;
-    const urls = selectProducts(catalog, { partnerType })
-      .sort((first, second) => Number(second.zone === zone) - Number(first.zone === zone))
+    const urls = sortZoneFirst(selectProducts(catalog, { partnerType }), zone)
       .flatMap((product) => product.photos[0]?.cardUrl ?? [])
       .slice(0, MAX_PHOTO_COUNT);
     if (urls.length > 0) Image.prefetch(urls, 'disk').catch(reportError);

@@ -69,6 +69,13 @@ test('browsing', async ({ app, server, capture }) => {
   await capture('catalog-filter-sheet');
   await app.getButton(/\d+ result/).click();
   await capture('catalog-filtered');
+
+  await app.setOffline(true);
+  await app.getButton(/^Filt/).click();
+  await chooseOption(app, 'common.today');
+  await app.getInput(app.translate('catalog.filters.minPrice')).fill('9000');
+  await app.getInput(app.translate('catalog.filters.minPrice')).blur();
+  await capture('catalog-filter-sheet-offline-empty');
 });
 
 test('product', async ({ app, server, capture }) => {
@@ -82,6 +89,8 @@ test('product', async ({ app, server, capture }) => {
 
   await app.getButton(/ 1 (of|de) \d/).click();
   await capture('product-viewer');
+  await app.page.mouse.dblclick(160, 290);
+  await capture('product-viewer-zoomed');
   await pressButton(app, 'common.close');
 
   await app.page
@@ -94,6 +103,8 @@ test('product', async ({ app, server, capture }) => {
   await capture('product-details');
   await scrollToText(app, 'catalog.product.meetingPoint');
   await capture('product-map');
+  await scrollToText(app, 'catalog.product.similar');
+  await capture('product-similar');
 
   await pressButton(app, 'catalog.hideCommission');
   await app.getText(app.translate('catalog.product.verified')).scrollIntoViewIfNeeded();
@@ -107,6 +118,8 @@ test('product', async ({ app, server, capture }) => {
   await capture('catalog-favourites-offline');
   await app.navigate('Product', { productId: products.at(-1)?.id });
   await capture('product-offline');
+  await scrollToText(app, 'catalog.product.meetingPoint');
+  await capture('product-offline-address');
 });
 
 test('states', async ({ app, server, capture }) => {
@@ -125,9 +138,15 @@ test('states', async ({ app, server, capture }) => {
   await app.restart();
   await expect(app.getText(app.translate('common.loadFailed'))).toBeVisible();
   await capture('catalog-state-error');
+  await app.navigate('Product', { productId: product.id });
+  await expect(app.getText(app.translate('common.loadFailed'))).toBeVisible();
+  await capture('product-state-error');
+  await pressButton(app, 'common.back');
+  await app.setOffline(true);
+  await capture('catalog-state-offline');
   await restoreRoute();
 
-  await pressButton(app, 'common.retry');
+  await app.setOffline(false);
   await expect(app.getText(app.translate('catalog.empty.zoneTitle'))).toBeVisible();
   await capture('catalog-state-empty-zone');
 
@@ -135,9 +154,53 @@ test('states', async ({ app, server, capture }) => {
   await capture('catalog-state-picker');
   await app.navigate('Product', { productId: product.id, prefill: { adults: 12, children: 4 } });
   await capture('product-state-no-photos');
+  await scrollToText(app, 'catalog.product.nextDepartures');
+  await capture('product-state-no-departures');
 
   const operator = await createTestOperator(server);
   await operator.api.patch(`/operator/products/${product.id}`).send({ active: false });
   await expect(app.getText(app.translate('catalog.product.unavailableTitle'))).toBeVisible();
   await capture('product-state-unavailable');
+});
+
+test('departures', async ({ app, server, capture }) => {
+  const product = await createTestProduct(server, { slotCapacity: 4 });
+  await app.open(await createTestPartner(server, { locale: app.locale }));
+
+  const stopFailing = await app.breakRoute('/products/*/availability', 'error');
+  await app.navigate('Product', { productId: product.id });
+  await expect(app.getText(app.translate('catalog.product.departuresFailed'))).toBeVisible();
+  await scrollToText(app, 'catalog.product.nextDepartures');
+  await capture('product-departures-error');
+  await stopFailing();
+
+  const stopPending = await app.breakRoute('/products/*/availability', 'pending');
+  await app.restart();
+  await app.navigate('Product', { productId: product.id });
+  await scrollToText(app, 'catalog.product.nextDepartures');
+  await capture('product-departures-loading');
+  await stopPending();
+
+  await app.restart();
+  await app.navigate('Product', { productId: product.id });
+  await scrollToText(app, 'catalog.product.nextDepartures');
+  await capture('product-departures-few-seats');
+});
+
+test('shortcuts of a driver', async ({ app, server, capture }) => {
+  const products = await seedCatalog(server);
+  const partner = await createTestPartner(server, { locale: app.locale, partnerType: 'driver' });
+  const product = await createTestProduct(server);
+  await createTestSale(server, partner, { productId: product.id });
+  await partner.api.put(`/favourites/${products[0]?.id}`).expect(204);
+  await app.open(partner);
+  await scrollToText(app, 'catalog.sellAgain');
+  await capture('catalog-sell-again');
+
+  await chooseOption(app, 'catalog.favourites');
+  await app.getButton(/, (From|Desde) /).click();
+  await pressButton(app, 'catalog.product.removeFavourite');
+  await pressButton(app, 'common.back');
+  await expect(app.getText(app.translate('catalog.empty.favouritesTitle'))).toBeVisible();
+  await capture('catalog-favourites-empty');
 });

@@ -1,9 +1,10 @@
 import { queryOptions, skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { PERSISTED, queryClient } from '../query-client';
+import { invalidateQueryRoots, PERSISTED, queryClient } from '../query-client';
 import { api, type Schemas } from './client';
 
 export type Product = Schemas['Product'];
+export type ProductPhoto = Product['photos'][number];
 export type SlotAvailability = Schemas['SlotAvailability'];
 
 interface CatalogSegment {
@@ -108,25 +109,22 @@ function setCachedFavourite(productId: string, isFavourite: boolean): void {
   });
 }
 
-/** Updates the cache at once, and restores it when the request fails. */
-export function useSetFavourite(productId: string) {
-  const { queryKey } = favouritesOptions;
-  return useMutation({
-    mutationKey: queryKey,
+/** `isFavourite` shows the latest change while it is being saved; the cache holds only saved ones. */
+export function useFavourite(productId: string) {
+  const { data: favouriteIds = [] } = useFavouriteProductIds();
+  const mutation = useMutation({
     // Rapid presses must reach the server in order.
     scope: { id: 'favourites' },
     mutationFn: (isFavourite: boolean) =>
       isFavourite
         ? api.put('/favourites/{id}', { path: { id: productId } })
         : api.delete('/favourites/{id}', { path: { id: productId } }),
-    async onMutate(isFavourite) {
-      await queryClient.cancelQueries({ queryKey });
-      setCachedFavourite(productId, isFavourite);
-    },
-    onError: (_error, isFavourite) => setCachedFavourite(productId, !isFavourite),
-    onSettled() {
-      const isLastMutation = queryClient.isMutating({ mutationKey: queryKey }) === 1;
-      if (isLastMutation) void queryClient.invalidateQueries({ queryKey });
-    },
+    onSuccess: (_response, isFavourite) => setCachedFavourite(productId, isFavourite),
+    // Also after a failure: a request that timed out may have been applied.
+    onSettled: () => void invalidateQueryRoots('favourites'),
   });
+  return {
+    isFavourite: mutation.isPending ? mutation.variables : favouriteIds.includes(productId),
+    setFavourite: mutation.mutate,
+  };
 }

@@ -74,6 +74,7 @@ function DepartureList({
   onSelect,
 }: NextDeparturesProps) {
   const { t } = useTranslation();
+  const { formatDate } = useDateFormat();
   const { data, isError, refetch } = useAvailability(productId);
   if (!data && isError) {
     return (
@@ -88,12 +89,18 @@ function DepartureList({
     );
   }
 
-  const departures = data
+  const departuresWithRoom = data.filter(({ remainingSeatCount }) =>
+    hasSeatsFor(remainingSeatCount, countSeats(party)),
+  );
+  if (departuresWithRoom.length === 0) {
+    return <Banner tone="warning" message={t('catalog.product.noDepartures')} />;
+  }
+  const departures = departuresWithRoom
     .filter(({ date }) => date >= fromDate)
-    .filter(({ remainingSeatCount }) => hasSeatsFor(remainingSeatCount, countSeats(party)))
     .slice(0, MAX_DEPARTURE_COUNT);
   if (departures.length === 0) {
-    return <Banner tone="warning" message={t('catalog.product.noDepartures')} />;
+    const date = formatDate(fromDate, 'dayMonth');
+    return <Banner tone="warning" message={t('catalog.product.noDeparturesFrom', { date })} />;
   }
   return (
     <ChipRow>

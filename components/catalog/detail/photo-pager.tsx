@@ -1,12 +1,11 @@
 import type { ReactElement, Ref } from 'react';
 import { FlatList, useWindowDimensions } from 'react-native';
-import type { Product } from '@/store/api/catalog';
-
-export type ProductPhoto = Product['photos'][number];
+import type { ProductPhoto } from '@/store/api/catalog';
 
 interface PhotoPagerProps {
   photos: ProductPhoto[];
   initialIndex?: number;
+  isScrollEnabled?: boolean;
   /** The page must be as wide as the window. */
   renderPage: (photo: ProductPhoto, index: number) => ReactElement;
   onIndexChange: (index: number) => void;
@@ -16,6 +15,7 @@ interface PhotoPagerProps {
 export function PhotoPager({
   photos,
   initialIndex,
+  isScrollEnabled = true,
   renderPage,
   onIndexChange,
   ref,
@@ -26,6 +26,7 @@ export function PhotoPager({
       ref={ref}
       horizontal
       pagingEnabled
+      scrollEnabled={isScrollEnabled}
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
       data={photos}

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/icon-button';
 import { Photo } from '@/components/ui/photo';
@@ -11,9 +11,9 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
-import { PhotoPager, type ProductPhoto } from './photo-pager';
-import { usePhotoSize } from './use-photo-size';
-import { ZoomableView } from './zoomable-view';
+import type { ProductPhoto } from '@/store/api/catalog';
+import { PhotoPager } from './photo-pager';
+import { ZoomablePhoto } from './zoomable-photo';
 
 interface PhotoViewerProps {
   photos: ProductPhoto[];
@@ -23,13 +23,17 @@ interface PhotoViewerProps {
 
 export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps) {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
   const isFocused = useIsFocused();
-  const size = usePhotoSize();
   const pagerRef = useRef<FlatList<ProductPhoto>>(null);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
+
+  const showPhoto = (index: number) => {
+    setZoomedIndex(null);
+    pagerRef.current?.scrollToIndex({ index });
+  };
   const describePhoto = (index: number) =>
     t('catalog.product.photo', { number: index + 1, total: photos.length });
 
@@ -41,15 +45,13 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
         photos={photos}
         initialIndex={initialIndex}
         onIndexChange={setCurrentIndex}
-        renderPage={(photo) => (
-          <ZoomableView>
-            <Photo
-              photo={photo}
-              size={size}
-              contentFit="contain"
-              style={[styles.page, { width, height }]}
-            />
-          </ZoomableView>
+        isScrollEnabled={zoomedIndex === null}
+        renderPage={(photo, index) => (
+          <ZoomablePhoto
+            photo={photo}
+            isZoomed={index === zoomedIndex}
+            onZoomChange={(isZoomed) => setZoomedIndex(isZoomed ? index : null)}
+          />
         )}
       />
       <Row justify="space-between" style={[styles.header, { top }]}>
@@ -69,7 +71,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
             <Touchable
               key={photo.id}
               aria-label={describePhoto(index)}
-              onPress={() => pagerRef.current?.scrollToIndex({ index })}
+              onPress={() => showPhoto(index)}
               style={[styles.thumbnailFrame, index === currentIndex && styles.currentFrame]}
             >
               <Photo photo={photo} style={styles.thumbnail} />
@@ -83,7 +85,6 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: colors.black },
-  page: { backgroundColor: colors.black },
   header: {
     position: 'absolute',
     left: spacing.gutter,

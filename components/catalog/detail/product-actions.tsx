@@ -9,7 +9,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { colors, shadows } from '@/constants/theme';
 import { useProductLink } from '@/hooks/use-product-link';
 import { useServices } from '@/services/services';
-import { type Product, useFavouriteProductIds, useSetFavourite } from '@/store/api/catalog';
+import { type Product, useFavourite } from '@/store/api/catalog';
 import { reportError } from '@/store/report-error';
 import { playSelectionHaptic } from '@/utils/haptics';
 import { CommissionToggle } from '../commission-toggle';
@@ -34,8 +34,7 @@ function ShareButton({ product }: { product: Product }) {
 
 function FavouriteButton({ productId }: { productId: string }) {
   const { t } = useTranslation();
-  const isFavourite = useFavouriteProductIds().data?.includes(productId) ?? false;
-  const { mutate: setFavourite } = useSetFavourite(productId);
+  const { isFavourite, setFavourite } = useFavourite(productId);
   return (
     <IconButton
       icon={isFavourite ? 'heart' : 'heart-outline'}

@@ -23,6 +23,7 @@ import { ProductGallery, useGalleryHeight } from './product-gallery';
 import { ListSection, ProductSection } from './product-section';
 import { ProductTitle } from './product-title';
 import { SellingTips } from './selling-tips';
+import { SimilarProducts } from './similar-products';
 
 const DEFAULT_ADULT_COUNT = 2;
 
@@ -31,6 +32,7 @@ interface ProductDetailsProps {
   prefill: SalePrefill | undefined;
   offlineBanner: ReactNode;
   onOpenPhoto: (index: number) => void;
+  onOpenProduct: (productId: string, prefill: SalePrefill) => void;
 }
 
 export function ProductDetails({
@@ -38,6 +40,7 @@ export function ProductDetails({
   prefill,
   offlineBanner,
   onOpenPhoto,
+  onOpenProduct,
 }: ProductDetailsProps) {
   const { t } = useTranslation();
   const startSale = useStartSale();
@@ -106,10 +109,14 @@ export function ProductDetails({
           />
           <BookingDetails product={product} />
           <MeetingPoint product={product} />
+          <SimilarProducts
+            product={product}
+            onSelect={({ id }) => onOpenProduct(id, { ...prefill, ...party })}
+          />
         </Column>
       </ScrollView>
       <ProductFooter
-        totalMxn={earnings.totalMxn}
+        earnings={earnings}
         party={party}
         departure={departure}
         onCreateSale={() =>

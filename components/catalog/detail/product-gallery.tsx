@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
-import { Photo } from '@/components/ui/photo';
 import { Row } from '@/components/ui/stack';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import type { Product } from '@/store/api/catalog';
 import { CATEGORY_ICONS } from '../catalog-icons';
+import { HeroPhoto } from './hero-photo';
 import { PhotoPager } from './photo-pager';
-import { usePhotoSize } from './use-photo-size';
 
 const MAX_WINDOW_FRACTION = 0.42;
 const STATUS_BAR_SCRIM = [colors.scrimLight, colors.transparent] as const;
@@ -27,7 +26,6 @@ interface ProductGalleryProps {
 
 export function ProductGallery({ product: { photos, category }, onOpen }: ProductGalleryProps) {
   const { t } = useTranslation();
-  const size = usePhotoSize();
   const pageStyle = { width: useWindowDimensions().width, height: useGalleryHeight() };
   const [currentIndex, setCurrentIndex] = useState(0);
 
@@ -49,7 +47,7 @@ export function ProductGallery({ product: { photos, category }, onOpen }: Produc
               })}
               onPress={() => onOpen(index)}
             >
-              <Photo photo={photo} size={size} style={pageStyle} />
+              <HeroPhoto photo={photo} contentFit="cover" style={pageStyle} />
             </Touchable>
           )}
         />

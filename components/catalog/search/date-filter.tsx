@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { getBookingWindow } from '@domain/availability';
 import { addDays } from '@domain/calendar';
 import { Chip } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useNow } from '@/hooks/use-now';
 import { useServices } from '@/services/services';
-import { ChipGroup } from './chip-group';
 
 interface DateFilterProps {
   date: string | undefined;

@@ -5,13 +5,13 @@ import { DURATION_RANGES } from '@domain/catalog-filter';
 import { TRAVELLER_TAGS } from '@domain/product';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { SheetBody } from '@/components/ui/sheet-body';
 import { SheetFrame } from '@/components/ui/sheet-frame';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { TAG_ICONS } from '../catalog-icons';
-import { ChipGroup } from './chip-group';
 import { DateFilter } from './date-filter';
 import { PriceFilter } from './price-filter';
 import {

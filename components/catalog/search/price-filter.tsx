@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { Column, Row } from '@/components/ui/stack';
 import { TextField } from '@/components/ui/text-field';
-import { ChipGroup } from './chip-group';
 import { type PriceRange, usePriceRangeLabel } from './use-price-range-label';
 
 const ANY_PRICE: PriceRange = { minPriceMxn: undefined, maxPriceMxn: undefined };
