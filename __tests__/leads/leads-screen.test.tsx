@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { addMilliseconds, MINUTE_MS } from '@domain/calendar';
 import { LeadsScreen } from '@/app/leads/leads-screen';
 import { pressControl } from '../catalog/press-control';
+import { waitForQueries } from '../catalog/wait-for-queries';
 import { getRequestBodies, mockApi } from '../support/mock-api';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { createLead, LEAD_ID, LEAD_URL, mockLead, mockLeadList } from './lead-fixtures';
@@ -67,6 +68,33 @@ describe('the list', () => {
     await pressControl('Search leads');
     fireEvent.changeText(screen.getByRole('searchbox'), ' walsh ');
     await waitFor(() => expect(getLastListQuery()).toEqual({ q: 'walsh' }));
+  });
+});
+
+describe('searching offline', () => {
+  async function searchOffline(text: string) {
+    const otherLead = createLead({ id: 'other', name: 'Chloé Martin', phone: '+33612345678' });
+    mockLeadList([createLead(), otherLead]);
+    await renderLeads();
+    await waitForQueries();
+    setOnline(false);
+    await pressControl('Search leads');
+    fireEvent.changeText(screen.getByRole('searchbox'), text);
+  }
+
+  const listContactLabels = () =>
+    screen
+      .getAllByRole('button', { name: /^Contact / })
+      .map(({ props }) => props.accessibilityLabel);
+
+  it.each(['martin chloe', '6 12 34'])('finds a stored lead by "%s"', async (text) => {
+    await searchOffline(text);
+    await waitFor(() => expect(listContactLabels()).toEqual(['Contact Chloé Martin']));
+  });
+
+  it('asks for a connection when no stored lead matches', async () => {
+    await searchOffline('zanzibar');
+    expect(await screen.findByRole('heading', { name: 'You’re offline' })).toBeOnTheScreen();
   });
 });
 

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isLeadOpen } from '@domain/lead';
+import { OfflineSaleNote } from '@/components/catalog/offline-sale-note';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { OfflineBanner } from '@/components/ui/offline-banner';
@@ -78,6 +79,7 @@ export function LeadContent({ lead, query }: LeadContentProps) {
           isDisabled={!isOnline}
           onPress={() => startSale({ prefill: toSalePrefill(lead) })}
         />
+        <OfflineSaleNote />
       </ScreenFooter>
 
       {sheet?.name === 'menu' && (

@@ -31,12 +31,16 @@ function MatchCard({ lead, match, onSendProduct }: MatchProps & { match: LeadMat
 
   return (
     <View style={styles.card}>
-      <ProductRow product={product} onPress={() => navigation.navigate('Product', saleParams)} />
+      <ProductRow
+        product={product}
+        hasEarning={false}
+        onPress={() => navigation.navigate('Product', saleParams)}
+      />
       <Row style={styles.actions}>
         <Column fill accessible>
           {shareMxn !== undefined && (
             <Text weight="semibold" color="success">
-              {t('leads.matchEarning', { amount: formatMoney(shareMxn) })}
+              {t('catalog.partyEarning', { amount: formatMoney(shareMxn) })}
             </Text>
           )}
           <Text variant="caption" color="textSecondary">
@@ -77,5 +81,5 @@ export function LeadMatchesSection({ matches, ...props }: MatchProps & { matches
 const styles = StyleSheet.create({
   card: { borderRadius: radii.card, backgroundColor: colors.surface },
   actions: { paddingLeft: spacing.md, paddingRight: spacing.sm, paddingVertical: spacing.sm },
-  sellButton: { paddingHorizontal: spacing.md },
+  sellButton: { minWidth: 72 },
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/button';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
+import { NextPageButton } from '@/components/ui/next-page-button';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
@@ -55,14 +55,7 @@ function LeadPicker({ selectedLeadId, onSelect }: LeadPickerProps) {
           {t(q ? 'leads.noResultsMessage' : 'leads.picker.empty')}
         </Text>
       )}
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          label={t('common.showMore')}
-          isPending={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageButton query={query} />
     </>
   );
 }

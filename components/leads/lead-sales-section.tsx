@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { SaleRow } from '@/components/sales/sale-row';
-import { Button } from '@/components/ui/button';
+import { NextPageButton } from '@/components/ui/next-page-button';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SkeletonCards } from '@/components/ui/skeleton';
 import { Column } from '@/components/ui/stack';
@@ -17,14 +17,7 @@ export function LeadSalesSection({ leadId }: { leadId: string }) {
         <SaleRow key={sale.id} sale={sale} />
       ))}
       {!query.data && <SectionPlaceholder query={query} skeleton={<SkeletonCards count={1} />} />}
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          label={t('common.showMore')}
-          isPending={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageButton query={query} />
     </Column>
   );
 }

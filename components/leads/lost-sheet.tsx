@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import {
   LOST_REASON_CODES,
   type LostReasonCode,
@@ -10,9 +9,9 @@ import {
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { Sheet } from '@/components/ui/sheet';
 import { TextField } from '@/components/ui/text-field';
-import { spacing } from '@/constants/theme';
 import { useUpdateLead } from '@/store/api/leads';
 import { getErrorMessage } from '@/utils/error-message';
 
@@ -37,7 +36,7 @@ function LostForm({ leadId, onClose }: LostSheetProps) {
 
   return (
     <>
-      <View role="radiogroup" aria-label={t('leads.lost.title')} style={styles.reasons}>
+      <ChipGroup label={t('leads.lost.title')}>
         {LOST_REASON_CODES.map((code) => (
           <Chip
             key={code}
@@ -46,7 +45,7 @@ function LostForm({ leadId, onClose }: LostSheetProps) {
             onPress={() => setReasonCode(code)}
           />
         ))}
-      </View>
+      </ChipGroup>
       <TextField
         label={t('leads.lost.other')}
         value={reasonCode ? '' : reasonText}
@@ -77,7 +76,3 @@ export function LostSheet(props: LostSheetProps) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

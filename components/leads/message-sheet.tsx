@@ -5,13 +5,17 @@ import { LOCALES } from '@domain/locale';
 import { getFirstName } from '@domain/text';
 import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Sheet } from '@/components/ui/sheet';
+import { SheetBody } from '@/components/ui/sheet-body';
+import { SheetFrame } from '@/components/ui/sheet-frame';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
 import type { Product } from '@/store/api/catalog';
 import type { Lead } from '@/store/api/leads';
-import { getDefaultTemplate, TEXT_TEMPLATES, useContactLead } from './use-contact-lead';
+import { getDefaultTemplate, listTemplates } from './message-templates';
+import { useContactLead } from './use-contact-lead';
 import { useProductMessage } from './use-product-message';
 
 interface MessageSheetProps {
@@ -23,7 +27,7 @@ interface MessageSheetProps {
   onClose: () => void;
 }
 
-export function MessageSheet({ lead, products, fixedProduct, onClose }: MessageSheetProps) {
+function MessageForm({ lead, products, fixedProduct, onClose }: MessageSheetProps) {
   const { t } = useTranslation();
   const { buildMessage, sendWhatsApp, sendSms } = useContactLead(lead);
   const [locale, setLocale] = useState(lead.locale);
@@ -32,20 +36,40 @@ export function MessageSheet({ lead, products, fixedProduct, onClose }: MessageS
   const productMessage = useProductMessage(lead, product, locale);
   const text = productMessage.text ?? buildMessage(template, locale);
 
-  const sendWith = (send: (text: string) => Promise<void>) => {
+  const closeAndSend = (sendText: (text: string) => Promise<void>) => {
     onClose();
-    void send(text);
+    void sendText(text);
   };
 
+  const footer = (
+    <Row align="stretch">
+      <Button
+        variant="outline"
+        label={t('leads.message.sms')}
+        accessibilityLabel={t('leads.message.sendSms')}
+        isDisabled={productMessage.isLoading}
+        onPress={() => closeAndSend(sendSms)}
+        style={styles.smsButton}
+      />
+      <Button
+        icon="logo-whatsapp"
+        label={t('leads.message.openWhatsApp')}
+        isPending={productMessage.isLoading}
+        onPress={() => closeAndSend(sendWhatsApp)}
+        style={styles.whatsAppButton}
+      />
+    </Row>
+  );
+
   return (
-    <Sheet
-      isOpen
+    <SheetBody
       title={t('leads.message.title', { name: getFirstName(lead.name) })}
       onClose={onClose}
+      footer={footer}
     >
       {!fixedProduct && (
-        <View role="radiogroup" aria-label={t('leads.message.choose')} style={styles.templates}>
-          {TEXT_TEMPLATES.map((name) => (
+        <ChipGroup label={t('leads.message.choose')}>
+          {listTemplates(lead).map((name) => (
             <Chip
               key={name}
               label={t(`leads.message.${name}`)}
@@ -65,7 +89,7 @@ export function MessageSheet({ lead, products, fixedProduct, onClose }: MessageS
               onPress={() => setProduct(option)}
             />
           ))}
-        </View>
+        </ChipGroup>
       )}
       <View style={styles.preview}>
         <Text style={styles.bubble}>{text}</Text>
@@ -79,29 +103,26 @@ export function MessageSheet({ lead, products, fixedProduct, onClose }: MessageS
         value={locale}
         onChange={setLocale}
       />
-      <Button
-        icon="logo-whatsapp"
-        label={t('leads.message.openWhatsApp')}
-        isPending={productMessage.isLoading}
-        onPress={() => sendWith(sendWhatsApp)}
-      />
-      <Button
-        variant="text"
-        label={t('leads.message.sendSms')}
-        isDisabled={productMessage.isLoading}
-        onPress={() => sendWith(sendSms)}
-      />
-    </Sheet>
+    </SheetBody>
+  );
+}
+
+export function MessageSheet(props: MessageSheetProps) {
+  return (
+    <SheetFrame onClose={props.onClose}>
+      <MessageForm {...props} />
+    </SheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  templates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  preview: { gap: spacing.xs, paddingLeft: spacing.xxl },
+  preview: { gap: spacing.xs },
   bubble: {
     padding: spacing.md,
     borderRadius: radii.card,
     borderBottomRightRadius: spacing.xs,
     backgroundColor: colors.primaryTint,
   },
+  smsButton: { paddingHorizontal: spacing.xl },
+  whatsAppButton: { flex: 1 },
 });

@@ -16,7 +16,7 @@ export function ReassignedLeadNotice({ leadId }: { leadId: string }) {
         <Banner
           tone="warning"
           icon="copy-outline"
-          title={t('leads.note.draft')}
+          title={t('leads.note.draftToCopy')}
           message={draft}
           onPress={() => copyText(draft, t('leads.note.copied'))}
         />

@@ -7,13 +7,7 @@ import { type Lead, useRecordContact } from '@/store/api/leads';
 import { getErrorMessage } from '@/utils/error-message';
 import { copyText, openWhatsApp, tryOpenUrl } from '@/utils/external-actions';
 import { showToast } from '@/utils/toast';
-
-export const TEXT_TEMPLATES = ['introduction', 'follow_up'] as const;
-type TextTemplate = (typeof TEXT_TEMPLATES)[number];
-
-export function getDefaultTemplate(lead: Lead): TextTemplate {
-  return lead.state === 'new' ? 'introduction' : 'follow_up';
-}
+import { getDefaultTemplate, type MessageTemplate } from './message-templates';
 
 /** The ways to reach `lead`. Each records the contact only once the other app has opened. */
 export function useContactLead(lead: Lead) {
@@ -32,7 +26,7 @@ export function useContactLead(lead: Lead) {
     );
   }
 
-  function buildMessage(template: TextTemplate, locale: Locale): string {
+  function buildMessage(template: MessageTemplate, locale: Locale): string {
     return t(`leads.templates.${template}`, {
       lng: locale,
       name: getFirstName(lead.name),

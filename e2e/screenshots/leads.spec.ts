@@ -95,6 +95,14 @@ test('leads tab', async ({ app, server, capture }) => {
   await searchField.fill('zanzibar');
   await expect(app.getText(app.translate('leads.noResultsTitle'))).toBeVisible();
   await capture('leads-list-search-empty');
+
+  await app.setOffline(true);
+  await searchField.fill('hana');
+  await expect(app.getText('Hana Kim')).toBeVisible();
+  await capture('leads-list-search-offline');
+  await searchField.fill('nobody');
+  await expect(app.getText(app.translate('common.offlineMessage'))).toBeVisible();
+  await capture('leads-list-search-offline-empty');
 });
 
 test('lead and its sheets', async ({ app, server, capture }) => {
@@ -138,9 +146,14 @@ test('lead and its sheets', async ({ app, server, capture }) => {
   await pressButton('leads.note.save');
   await app.getText(app.translate('leads.activity.assigned')).scrollIntoViewIfNeeded();
   await capture('leads-detail-activity');
+  await pressButton('leads.note.delete');
+  await capture('leads-sheet-note-delete');
+  await pressButton('common.close');
 
   await pressButton('leads.markLost');
   await capture('leads-sheet-lost');
+  await pressButton('leads.lost.confirm');
+  await capture('leads-sheet-lost-invalid');
   await app.getText(app.translate('leads.lost.reasons.too_expensive')).click();
   await pressButton('leads.lost.confirm');
   await app.getText(app.translate('leads.lostTitle')).scrollIntoViewIfNeeded();
@@ -156,6 +169,15 @@ test('lead picker in the sale form', async ({ app, server, capture }) => {
   await app.getButton(app.translate('sales.form.lead')).click();
   await expect(app.getText('Noah Fischer')).toBeVisible();
   await capture('leads-sheet-picker');
+
+  const searchField = app.page.getByRole('searchbox').last();
+  await searchField.fill('zanzibar');
+  await expect(app.getText(app.translate('leads.noResultsMessage'))).toBeVisible();
+  await capture('leads-sheet-picker-empty');
+  await app.breakRoute('/leads', 'error');
+  await searchField.fill('nobody');
+  await expect(app.getText(app.translate('common.loadFailed'))).toBeVisible();
+  await capture('leads-sheet-picker-error');
 });
 
 test('lead that changes while it is open', async ({ app, server, capture }) => {
@@ -169,13 +191,22 @@ test('lead that changes while it is open', async ({ app, server, capture }) => {
   await app.open(partner, `sacbe://leads/${lead.id}`);
   await capture('leads-detail-loading');
   await stopPending();
+
+  const stopFailing = await app.breakRoute(`/leads/${lead.id}`, 'error');
   await app.restart();
+  await expect(app.getText(app.translate('common.loadFailed'))).toBeVisible();
+  await capture('leads-detail-error');
+  await stopFailing();
+  await app.getButton(app.translate('common.retry')).click();
   await expect(app.getText(app.translate('leads.sales'))).toBeVisible();
 
   await payTestSale(server, sale);
   await expect(app.getText(app.translate('leads.wonTitle'))).toBeVisible();
   await app.page.getByTestId('toast').waitFor({ state: 'hidden' });
   await capture('leads-detail-won');
+  await app.getButton(app.translate('leads.message.choose')).click();
+  await capture('leads-sheet-message-won');
+  await app.getButton(app.translate('common.close')).click();
 
   await app.navigate('Lead', { leadId: otherLead.id });
   await expect(app.getText('Hana Kim')).toBeVisible();

@@ -1,13 +1,14 @@
 import {
   type InfiniteData,
-  keepPreviousData,
+  type MutationMeta,
   queryOptions,
   skipToken,
   useInfiniteQuery,
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import type { ContactChannel, LeadFilter } from '@domain/lead';
+import { type ContactChannel, LEAD_URGENCIES, type LeadFilter } from '@domain/lead';
+import { searchLeads } from '@domain/lead-search';
 import { invalidateQueryRoots, PERSISTED, queryClient } from '../query-client';
 import { api, type BodyOf, type Schemas } from './client';
 import { CURSOR_PAGING, joinPages, type Page } from './paging';
@@ -19,7 +20,30 @@ export type LeadCounts = Schemas['LeadCounts'];
 
 const LIST_KEY = ['leads', 'list'];
 
-/** Without `state`, open and closed leads alike. */
+type LeadPages = InfiniteData<Page<Lead>, string | undefined>;
+
+/** The leads of the cached lists, each once, as the most recently loaded list has it. */
+function listCachedLeads(state?: LeadFilter): Lead[] {
+  const oldestFirstLeads = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: state ? [...LIST_KEY, state] : LIST_KEY })
+    .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)
+    .flatMap(({ queryKey }) => queryClient.getQueryData<LeadPages>(queryKey)?.pages ?? [])
+    .flatMap((page) => page.items);
+  return [...new Map(oldestFirstLeads.map((lead) => [lead.id, lead])).values()];
+}
+
+/** Undefined without a match, because the server may have leads that were never loaded. */
+function searchCachedLeads(q: string, state?: LeadFilter): LeadPages | undefined {
+  const items = searchLeads(listCachedLeads(state), q).sort(
+    (first, second) =>
+      LEAD_URGENCIES.indexOf(first.urgency) - LEAD_URGENCIES.indexOf(second.urgency),
+  );
+  if (items.length === 0) return undefined;
+  return { pages: [{ items, nextCursor: null }], pageParams: [undefined] };
+}
+
+/** Without `state`, open and closed leads alike. A search shows cached matches until the server answers. */
 export function useLeads({ state, q }: { state?: LeadFilter; q?: string }) {
   return useInfiniteQuery({
     queryKey: [...LIST_KEY, state ?? 'all', q ?? ''],
@@ -27,7 +51,7 @@ export function useLeads({ state, q }: { state?: LeadFilter; q?: string }) {
       api.get('/leads', { query: { state, q: q || undefined, cursor: pageParam }, signal }),
     select: joinPages<Lead>,
     ...CURSOR_PAGING,
-    ...(q ? { placeholderData: keepPreviousData } : PERSISTED),
+    ...(q ? { placeholderData: () => searchCachedLeads(q, state) } : PERSISTED),
   });
 }
 
@@ -52,13 +76,6 @@ export function refreshLeads(): Promise<void> {
   return invalidateQueryRoots('leads');
 }
 
-function findListedLead(leadId: string): Lead | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Lead>>>({ queryKey: LIST_KEY })
-    .flatMap(([, data]) => (data ? joinPages(data) : []))
-    .find((lead) => lead.id === leadId);
-}
-
 // Not persisted: a reassigned lead would stay on disk, because nothing would refetch it.
 function createLeadQueryOptions(leadId: string) {
   return queryOptions({
@@ -70,7 +87,7 @@ function createLeadQueryOptions(leadId: string) {
 /** `lead` comes from a cached list until the detail loads, so it shows at once and offline. */
 export function useLead(leadId: string) {
   const query = useQuery(createLeadQueryOptions(leadId));
-  const lead: Lead | undefined = query.data ?? findListedLead(leadId);
+  const lead: Lead | undefined = query.data ?? listCachedLeads().find(({ id }) => id === leadId);
   return { query, lead };
 }
 
@@ -85,30 +102,31 @@ export function useProductName(productId: string | undefined) {
 
 function useLeadMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<LeadDetail>,
-  { hasInlineError = false } = {},
+  meta?: MutationMeta,
 ) {
   return useMutation({
     mutationFn,
     onSuccess: (lead) => queryClient.setQueryData(createLeadQueryOptions(lead.id).queryKey, lead),
     // Also after a failure, which may mean that the lead was reassigned or closed.
     onSettled: () => void refreshLeads(),
-    meta: { hasInlineError },
+    meta,
   });
 }
 
-export function useUpdateLead(leadId: string, options?: { hasInlineError: boolean }) {
+export function useUpdateLead(leadId: string, meta?: MutationMeta) {
   return useLeadMutation(
     (body: BodyOf<'patch', '/leads/{id}'>) =>
       api.patch('/leads/{id}', { path: { id: leadId }, body }),
-    options,
+    meta,
   );
 }
 
+/** The caller reports a failure, because its message names the lead. */
 export function useRecordContact() {
   return useLeadMutation(
     ({ leadId, channel }: { leadId: string; channel: ContactChannel }) =>
       api.post('/leads/{id}/contacts', { path: { id: leadId }, body: { channel } }),
-    { hasInlineError: true },
+    { isSilent: true },
   );
 }
 
