@@ -1,10 +1,33 @@
 import type { Page } from '@playwright/test';
+import { CONSOLE_SESSION_LIFETIME_MS } from '../../server/src/modules/operators/console-sessions.ts';
 import { createTestOperator } from '../../server/test/support/factories.ts';
-import { DESKTOP_OPTIONS, signInToConsole, submitConsoleForm } from '../support/console-driver.ts';
+import {
+  DESKTOP_OPTIONS,
+  getSubmitButton,
+  signInToConsole,
+  submitConsoleForm,
+} from '../support/console-driver.ts';
 import { createConsoleScenario } from '../support/console-scenario.ts';
 import { expect, test } from '../support/fixtures.ts';
 
 type Scenario = Awaited<ReturnType<typeof createConsoleScenario>>;
+
+const EMPTY_PAGE_PATHS = [
+  'overview',
+  'overview/jobs',
+  'manifest',
+  'sales',
+  'leads',
+  'leads/new',
+  'products',
+  'identity',
+  'partners',
+  'payouts',
+  'payouts/runs',
+  'payouts/batches',
+  'payouts/batches/new',
+  'unknown',
+];
 
 function listPagePaths({
   sales,
@@ -131,13 +154,45 @@ for (const [device, options] of Object.entries({ desktop: DESKTOP_OPTIONS, phone
       await capture(`console-${device}-state-wrong-code`);
 
       await signInToConsole(page, server, email);
-      for (const name of ['overview', 'sales', 'products', 'payouts', 'unknown']) {
-        await page.goto(`${server.url}/console/${name}`);
-        await capture(`console-${device}-state-empty-${name}`);
+      for (const path of EMPTY_PAGE_PATHS) {
+        await page.goto(`${server.url}/console/${path}`);
+        await capture(`console-${device}-state-empty-${path.replaceAll('/', '-')}`);
       }
       await page.goto(`${server.url}/console/products/new`);
       await submitConsoleForm(page);
       await capture(`console-${device}-state-form-errors`);
+    });
+
+    test('failed submissions', async ({ page, context, server, capture }) => {
+      await signInToConsole(page, server, (await createTestOperator(server)).email);
+      await page.goto(`${server.url}/console/check-in`);
+      await page.route('**/check-in', () => undefined, { times: 1 });
+      await page.locator('#field-code').fill('K7M4-Q9XT');
+      await page.keyboard.press('Enter');
+      await capture(`console-${device}-failed-scan-pending`);
+      await page.reload();
+      await context.setOffline(true);
+      await page.locator('#field-code').fill('K7M4-Q9XT');
+      await page.keyboard.press('Enter');
+      await expect(page.getByRole('alert')).toBeVisible();
+      await capture(`console-${device}-failed-scan-offline`);
+      await context.setOffline(false);
+
+      await page.goto(`${server.url}/console/products/new`);
+      await page.locator('[name=priceAdultMxn]').fill('USD 80');
+      await page.locator('[name=slots]').fill('9:00 a 17:00');
+      await page.locator('[name=closedDates]').fill('25 de diciembre');
+      await submitConsoleForm(page);
+      await capture(`console-${device}-failed-form-input`, { fullPage: true });
+      await context.setOffline(true);
+      await getSubmitButton(page).click();
+      await expect(page.locator('[data-submit-error=network]')).toBeVisible();
+      await capture(`console-${device}-failed-form-offline`);
+      await context.setOffline(false);
+      server.clock.advance(CONSOLE_SESSION_LIFETIME_MS);
+      await getSubmitButton(page).click();
+      await expect(page.locator('[data-submit-error=session]')).toBeVisible();
+      await capture(`console-${device}-failed-form-session`);
     });
   });
 }

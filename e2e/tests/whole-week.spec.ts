@@ -152,7 +152,7 @@ test('a whole week: publish, approve, assign, sell, pay, scan, run, export, paid
     await submitAndExpectNotice(adminPage, 'Export batch', 'Batch created');
     const [download] = await Promise.all([
       adminPage.waitForEvent('download'),
-      clickLink(adminPage, 'Download CSV'),
+      clickLink(adminPage, 'CSV for the bank'),
     ]);
     expect(await readFile(await download.path(), 'utf8')).toMatch(
       new RegExp(`${BBVA_CLABE}.*300\\.00`),

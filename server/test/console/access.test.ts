@@ -17,6 +17,7 @@ const SCANNER_API_ROUTES = [
 const PUBLIC_PAGE_PATHS = ['/sign-in', '/sign-in/code'];
 const SCANNER_PAGE_PATHS = [
   '/',
+  '/csrf-token',
   '/menu',
   '/sign-out',
   '/check-in',
@@ -126,7 +127,8 @@ describe('the console', () => {
     '/unknown',
     '/sales/%E0',
   ])('answers %s with a not-found page', async (path) => {
-    const { status, text } = await (await createTestConsole(server)).get(path);
+    const client = await createTestConsole(server);
+    const { status, text } = await client.get(path);
     expect([status, text.includes('find this page')]).toEqual([404, true]);
   });
 });

@@ -16,17 +16,22 @@ export function createConsoleClient(server: TestServer, sessionToken?: string) {
     const matches = text.matchAll(/<input type="hidden" name="([^"]+)" value="([^"]*)">/g);
     return Object.fromEntries([...matches].map(([, name, value]) => [name, value]));
   }
-  const post = (path: string, values: FormValues) =>
+  const postForm = (path: string, values: FormValues) =>
     agent.post(`/console${path}`).type('form').send(toFormBody(values));
 
   return {
     agent,
     readHiddenFields,
-    post,
+    post: postForm,
     get: (path: string) => agent.get(`/console${path}`),
     /** Opens the page and submits its form with `values`. */
     async submit(path: string, values: FormValues = {}) {
-      return post(path, { ...(await readHiddenFields(path)), ...values });
+      return postForm(path, { ...(await readHiddenFields(path)), ...values });
+    },
+    postFiles(path: string, fields: Record<string, string>, files: Record<string, Buffer>) {
+      const request = agent.post(`/console${path}`).field(fields);
+      for (const [name, content] of Object.entries(files)) request.attach(name, content, name);
+      return request;
     },
   };
 }
@@ -36,6 +41,12 @@ function toFormBody(values: FormValues): string {
     [value].flat().map((item): [string, string] => [name, item]),
   );
   return new URLSearchParams(entries).toString();
+}
+
+/** The error messages in a refused form's `html`, by field name. */
+export function readFieldErrors(html: string): Record<string, string> {
+  const matches = html.matchAll(/id="field-([\w.]+)-error">(.*?)</g);
+  return Object.fromEntries([...matches].map(([, name, message]) => [name, message]));
 }
 
 /** A new operator, signed in to the console at the clock's time. */

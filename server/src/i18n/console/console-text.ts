@@ -1,9 +1,9 @@
 import { mapLocales } from '../../domain/locale.ts';
 import { auditText } from './audit.ts';
 import { dockText } from './dock.ts';
+import { leadText } from './leads.ts';
 import { messageText } from './messages.ts';
 import { overviewText } from './overview.ts';
-import { leadText } from './leads.ts';
 import { partnerText } from './partners.ts';
 import { payoutText } from './payouts.ts';
 import { productText } from './products.ts';
@@ -24,3 +24,8 @@ export const consoleText = mapLocales((locale) => ({
 }));
 
 export type ConsoleText = (typeof consoleText)['es'];
+
+/** The entry of `texts` for a key that comes from outside the type system, such as an error code. */
+export function findText(texts: Record<string, string>, key: string): string | undefined {
+  return Object.hasOwn(texts, key) ? texts[key] : undefined;
+}

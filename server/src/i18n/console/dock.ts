@@ -11,6 +11,7 @@ const es = {
     connectionFailed: 'No recibimos respuesta. Revisa tu conexión y vuelve a intentarlo.',
     code: 'Código de reserva',
     submit: 'Validar',
+    pending: 'Validando…',
     scanNext: 'Siguiente voucher',
     checkInAnyway: 'Hacer check-in de todos modos',
     outcomes: {
@@ -72,6 +73,7 @@ const en: typeof es = {
     connectionFailed: 'We got no answer. Check your connection and try again.',
     code: 'Booking code',
     submit: 'Check',
+    pending: 'Checking…',
     scanNext: 'Next voucher',
     checkInAnyway: 'Check in anyway',
     outcomes: {

@@ -106,7 +106,7 @@ const en: typeof es = {
       title: 'Suspend the account',
       action: 'Suspend',
       warning:
-        'They can’t create sales or receive leads. Their sales and the commission they earned stand.',
+        'They won’t be able to create sales or receive leads. Their sales and the commission they earned stand.',
     },
     restore: {
       title: 'Restore the account',

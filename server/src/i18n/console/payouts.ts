@@ -7,6 +7,9 @@ const es = {
   account: 'Cuenta',
   lines: 'Ventas y ajustes',
   heldWarning: 'El socio no tiene CLABE. El pago se libera en cuanto la guarde en su app.',
+  accountDeleted: 'Cuenta eliminada',
+  accountDeletedWarning:
+    'El socio eliminó su cuenta, así que este pago no se puede liberar. El monto sigue a su favor: liquídalo fuera de Sacbé.',
   failedWarning:
     'El banco rechazó la transferencia. Saldrá en el próximo lote, con la CLABE que el socio tenga entonces.',
   lineKinds: { share: 'Check-in', adjustment: 'Ajuste por reembolso' },
@@ -56,7 +59,8 @@ const es = {
     tab: 'Lotes',
     batch: 'Lote de pagos',
     export: 'Exportar lote',
-    download: 'Descargar CSV',
+    bankFile: 'CSV para el banco',
+    excelFile: 'CSV para Excel',
     recordAll: 'Resultado del lote',
     createdAt: 'Exportado',
     beneficiary: 'Beneficiario',
@@ -67,6 +71,8 @@ const es = {
     failedCount: (count: number) => formatCount(count, 'fallido'),
     warning:
       'Los montos quedan fijos y los pagos pasan a “En el banco” hasta que registres su resultado. No se puede deshacer.',
+    resultWarning:
+      'Si el banco rechazó algunas transferencias, regístralas primero una por una. Avisamos a los socios de inmediato y el resultado no se puede cambiar.',
     nothingDue: {
       title: 'No hay pagos por exportar',
       message: 'Un pago se exporta a partir de su viernes, si el socio tiene CLABE.',
@@ -112,6 +118,9 @@ const en: typeof es = {
   lines: 'Sales and adjustments',
   heldWarning:
     'The partner has no CLABE. The payout is released as soon as they save one in the app.',
+  accountDeleted: 'Account deleted',
+  accountDeletedWarning:
+    'The partner deleted their account, so this payout can’t be released. The amount is still owed: settle it outside Sacbé.',
   failedWarning:
     'The bank refused the transfer. It goes out in the next batch, to the CLABE that the partner has then.',
   lineKinds: { share: 'Check-in', adjustment: 'Refund adjustment' },
@@ -161,7 +170,8 @@ const en: typeof es = {
     tab: 'Batches',
     batch: 'Payout batch',
     export: 'Export batch',
-    download: 'Download CSV',
+    bankFile: 'CSV for the bank',
+    excelFile: 'CSV for Excel',
     recordAll: 'Whole batch’s result',
     createdAt: 'Exported',
     beneficiary: 'Beneficiary',
@@ -172,6 +182,8 @@ const en: typeof es = {
     failedCount: (count) => `${count} failed`,
     warning:
       'The amounts are frozen, and the payouts stay “At the bank” until you record their result. This can’t be undone.',
+    resultWarning:
+      'If the bank refused some transfers, record those one by one first. We tell the partners at once, and the result can’t be changed.',
     nothingDue: {
       title: 'No payouts to export',
       message: 'A payout can be exported from its Friday on, if the partner has a CLABE.',

@@ -43,7 +43,7 @@ const es = {
     slots: { label: 'Horarios', hint: 'Hora de Cancún, separados por comas: 9:00, 14:30' },
     closedDates: {
       label: 'Fechas cerradas',
-      hint: 'Como 25/12/2027, separadas por comas. No cancela ventas ya hechas.',
+      hint: 'Como 25/12/2027, con comas o una por línea. No cancela ventas ya hechas.',
     },
     slotCapacity: { label: 'Cupo por horario', hint: 'Vacío si no tiene límite.' },
     cutoffMinutes: { label: 'Cierre de venta', hint: 'Minutos antes de la salida.' },
@@ -139,7 +139,7 @@ const en: typeof es = {
     slots: { label: 'Times', hint: 'Cancún time, separated by commas: 9:00, 14:30' },
     closedDates: {
       label: 'Closed dates',
-      hint: 'Such as 2027-12-25 or 25/12/2027, separated by commas. Existing sales stay.',
+      hint: 'Day first, such as 25/12/2027, with commas or one per line. Existing sales stay.',
     },
     slotCapacity: { label: 'Seats per departure', hint: 'Empty if unlimited.' },
     cutoffMinutes: { label: 'Booking cut-off', hint: 'Minutes before departure.' },

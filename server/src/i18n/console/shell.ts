@@ -69,6 +69,13 @@ const es = {
     submit: 'Entrar',
     requestAnother: 'Pedir otro código o cambiar el correo',
   },
+  submitErrors: {
+    sessionEnded:
+      'Tu sesión terminó, pero tus datos siguen aquí. Entra de nuevo, regresa y envíalos.',
+    signIn: 'Entrar en otra pestaña',
+    connectionFailed:
+      'No recibimos respuesta. Tus datos siguen aquí; revisa tu conexión y envíalos de nuevo.',
+  },
   errorPages: {
     goHome: 'Ir al inicio',
     forbidden: {
@@ -156,6 +163,13 @@ const en: typeof es = {
     code: 'Six-digit code',
     submit: 'Sign in',
     requestAnother: 'Get another code or change the email',
+  },
+  submitErrors: {
+    sessionEnded:
+      'Your session ended, but what you entered is still here. Sign in, come back and send it.',
+    signIn: 'Sign in in another tab',
+    connectionFailed:
+      'We got no answer. What you entered is still here; check your connection and send it again.',
   },
   errorPages: {
     goHome: 'Go to the start',

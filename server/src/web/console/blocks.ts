@@ -33,6 +33,12 @@ export function createSearchField(label: string, value: string | undefined): Fie
   return { name: 'q', control: 'search', label, value, attributes: { maxlength: '100' } };
 }
 
+/** The browser refuses a half-typed year such as 0027, for which the page would answer 404. */
+export function createDateFilterField(label: string, value: string | undefined): Field {
+  const attributes = { min: '2000-01-01', max: '2099-12-31' };
+  return { name: 'date', control: 'date', label, value, attributes };
+}
+
 export interface Confirmation {
   title: string;
   /** What the action will do. */
@@ -42,6 +48,8 @@ export interface Confirmation {
   fields?: Field[];
   submitLabel: string;
   isDestructive?: boolean;
+  /** Highlights the warning of an action that is not destructive. */
+  isUnusual?: boolean;
   backUrl: string;
 }
 
@@ -54,6 +62,7 @@ export function createConfirmView(confirmation: Confirmation): View {
     fields = [],
     submitLabel,
     isDestructive,
+    isUnusual,
     backUrl,
   } = confirmation;
   return {
@@ -62,7 +71,11 @@ export function createConfirmView(confirmation: Confirmation): View {
     isNarrow: true,
     blocks: [
       summary,
-      { type: 'banner', tone: isDestructive ? 'warning' : 'primary', message: warning },
+      {
+        type: 'banner',
+        tone: isDestructive || isUnusual ? 'warning' : 'primary',
+        message: warning,
+      },
       { type: 'form', groups: [{ fields }], submitLabel, isDestructive, cancelUrl: backUrl },
     ],
   };

@@ -55,7 +55,7 @@ export interface Page<
   params?: Params;
   query?: Query;
   upload?: UploadDeclaration<FileName>;
-  /** Answers GET. Returns undefined after sending a file through `response`. */
+  /** Answers GET. Returns undefined after sending a file or JSON through `response`. */
   render(context: PageContext<Access, Params, Query>): Promise<View | Redirect | undefined> | View;
   /** Answers POST. When it is refused, `render` shows the form again with its input and errors. */
   submit?(

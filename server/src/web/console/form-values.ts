@@ -1,12 +1,4 @@
-import type { z } from 'zod';
-import { parseInput } from '../../http/parse-input.ts';
 import type { FormValues } from './define-page.ts';
-
-/** A browser sends an untouched field as an empty string; the schemas expect it to be absent. */
-export function parseForm<Schema extends z.ZodType>(schema: Schema, values: object) {
-  const entries = Object.entries(values).filter(([, value]) => value !== '');
-  return parseInput(schema, Object.fromEntries(entries));
-}
 
 /** The values of a group of checkboxes. */
 export function readList(form: FormValues, name: string): string[] {

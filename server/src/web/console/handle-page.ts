@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import express from 'express';
 import { ApiError } from '../../errors.ts';
 import { toApiError } from '../../http/handle-errors.ts';
@@ -7,17 +8,25 @@ import { readUpload } from '../../http/read-upload.ts';
 import { runMiddleware } from '../../http/run-middleware.ts';
 import { findOperatorBySession } from '../../modules/operators/console-sessions.ts';
 import { submitOnce } from '../../modules/operators/submit-once.ts';
-import { hashToken, isSameSecret } from '../../tokens.ts';
+import { isSameSecret } from '../../tokens.ts';
 import { getCsrfToken, readCookie, setCookie } from './cookies.ts';
 import type { RequestContext } from './create-context.ts';
 import type { FormValues, Page, Redirect } from './define-page.ts';
-import { parseForm, readText } from './form-values.ts';
+import { readText } from './form-values.ts';
+import { parseForm } from './parse-form.ts';
 import { type RefusedForm, sendErrorView, sendView } from './send-view.ts';
 import type { View } from './view.ts';
 
 type PageContext = Parameters<Page['render']>[0];
 
 const parseUrlEncoded = express.urlencoded({ limit: MAX_JSON_KILOBYTES * 1024 });
+
+/** Equal for a repetition of the same form with the same input, also in a later session. */
+function hashSubmission(path: string, form: FormValues, files: Record<string, Buffer>): string {
+  const { csrfToken: _csrfToken, ...values } = form;
+  const fileHashes = Object.values(files).map((content) => hash('sha256', content));
+  return hash('sha256', JSON.stringify([path, values, fileHashes]));
+}
 
 async function submitForm(page: Page, context: PageContext): Promise<View | Redirect> {
   const { dependencies, request, response } = context;
@@ -33,7 +42,7 @@ async function submitForm(page: Page, context: PageContext): Promise<View | Redi
     return page.submit({ ...context, form, files });
   };
   if (page.access === 'public' || !readText(form, 'submissionId')) return submit();
-  return submitOnce(dependencies, hashToken(JSON.stringify([request.path, form])), submit);
+  return submitOnce(dependencies, hashSubmission(request.path, form, files), submit);
 }
 
 function sendResult(context: RequestContext, result?: View | Redirect, form?: RefusedForm): void {

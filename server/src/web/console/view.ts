@@ -48,6 +48,8 @@ export interface Field {
     | 'checkboxes';
   value?: string | number | readonly (string | number)[] | null;
   options?: Option[];
+  /** Values that a text control offers while the person types. */
+  suggestions?: string[];
   hint?: string;
   isOptional?: boolean;
   /** Columns out of six on a wide screen; defaults to all six. */
@@ -115,6 +117,7 @@ export type Block =
   | { type: 'scanner'; productField: Field; codeField: Field }
   | {
       type: 'scan-result';
+      outcome: string;
       tone: Tone;
       iconName: IconName;
       title: string;

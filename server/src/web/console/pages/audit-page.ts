@@ -1,11 +1,11 @@
 import { formatMoney } from '../../../domain/money.ts';
 import { formatBookingCode } from '../../../domain/text.ts';
+import { findText } from '../../../i18n/console/console-text.ts';
 import { auditQuerySchema, listAuditEntries } from '../../../modules/audit/list-audit-entries.ts';
 import { createOptions, createTable } from '../blocks.ts';
 import { type BaseContext, definePage } from '../define-page.ts';
-import { findText } from '../send-view.ts';
+import { chooseEmptyState } from '../empty-states.ts';
 import type { Value } from '../view.ts';
-import { createNoMatchState, hasFilters } from './shared-parts.ts';
 
 type AuditEntry = Awaited<ReturnType<typeof listAuditEntries>>['items'][number];
 
@@ -74,9 +74,7 @@ export const auditPage = definePage({
             { label: common.date, getValue: (entry) => format.instant(entry.createdAt) },
             { label: audit.operator, getValue: (entry) => entry.operatorEmail ?? audit.system },
           ],
-          hasFilters(query)
-            ? createNoMatchState(context, '/console/audit')
-            : { iconName: 'time', ...audit.empty },
+          chooseEmptyState(context, '/console/audit', { iconName: 'time', ...audit.empty }),
         ),
       ],
     };

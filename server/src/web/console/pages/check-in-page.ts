@@ -6,9 +6,10 @@ import { checkInSale } from '../../../modules/check-in/check-in-sale.ts';
 import { checkInSchema } from '../../../modules/check-in/schemas.ts';
 import { getBooking } from '../../../modules/check-in/select-bookings.ts';
 import { definePage, type FormValues, type OperatorContext } from '../define-page.ts';
-import { parseForm, readFlag, readText } from '../form-values.ts';
+import { readFlag, readText } from '../form-values.ts';
+import { parseForm } from '../parse-form.ts';
 import type { Block, Field, IconName, Tone, View } from '../view.ts';
-import { createProductField, describeBooking } from './shared-parts.ts';
+import { createProductField, describeBooking } from './booking-parts.ts';
 
 /** Anything longer than a booking code with a typing mistake is a QR payload. */
 const MAX_TYPED_CODE_LENGTH = 12;
@@ -64,6 +65,7 @@ async function createResultBlock(context: OperatorContext, form: FormValues): Pr
   ];
   return {
     type: 'scan-result',
+    outcome,
     ...OUTCOME_STYLES[outcome],
     title,
     message: firstScanTime ? `${message} ${format.instant(firstScanTime)}.` : message,

@@ -10,11 +10,11 @@ import {
   manifestQuerySchema,
   productDepartureSchema,
 } from '../../../modules/check-in/schemas.ts';
-import { createConfirmView, createOptions } from '../blocks.ts';
+import { createConfirmView, createDateFilterField, createOptions } from '../blocks.ts';
 import { definePage } from '../define-page.ts';
-import { parseForm } from '../form-values.ts';
+import { parseForm } from '../parse-form.ts';
 import type { Field } from '../view.ts';
-import { buildBookingsUrl, createDepartureFields, createProductField } from './shared-parts.ts';
+import { buildBookingsUrl, createDepartureFields, createProductField } from './booking-parts.ts';
 
 const chooseDeparturePage = definePage({
   path: '/manifest/choose',
@@ -29,19 +29,13 @@ const chooseDeparturePage = definePage({
       value: productId,
     });
     const product = productId ? await getOperatorProduct(dependencies, productId) : undefined;
-    const dateField: Field = {
-      name: 'date',
-      control: 'date',
-      label: text.common.date,
-      value: date,
-    };
     return {
       title: text.manifest.closeDeparture,
       subtitle: text.manifest.chooseSubtitle,
       backUrl: `/console/manifest?date=${date}`,
       isNarrow: true,
       blocks: [
-        { type: 'filters', fields: [productField, dateField] },
+        { type: 'filters', fields: [productField, createDateFilterField(text.common.date, date)] },
         product && {
           type: 'links',
           items: product.slots.map((slot) => ({

@@ -11,10 +11,10 @@ import {
 } from '../../../modules/identity/schemas.ts';
 import { createConfirmView, createOptions, createTable } from '../blocks.ts';
 import { type BaseContext, definePage } from '../define-page.ts';
-import { parseForm } from '../form-values.ts';
+import { parseForm } from '../parse-form.ts';
 import { toStatus } from '../status-values.ts';
 import type { Block, ImageItem } from '../view.ts';
-import { toPartnerLink } from './shared-parts.ts';
+import { toPartnerLink } from './partner-parts.ts';
 
 type Submission = Awaited<ReturnType<typeof getKycSubmission>>;
 
@@ -114,10 +114,10 @@ const reviewPage = definePage({
         images.length > 0
           ? { type: 'images', items: images }
           : { type: 'banner', tone: 'neutral', message: identity.photosDeleted },
-        isPending && { type: 'banner', tone: 'primary', message: identity.checklist },
       ],
       asideBlocks: [
         createIdentityBlock(context, submission),
+        isPending && { type: 'banner', tone: 'primary', message: identity.checklist },
         {
           type: 'details',
           title: partners.account,

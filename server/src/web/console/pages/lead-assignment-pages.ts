@@ -11,10 +11,15 @@ import {
 import { getPartner } from '../../../modules/partners/get-partner.ts';
 import { createConfirmView, createTable } from '../blocks.ts';
 import { type BaseContext, definePage } from '../define-page.ts';
+import { chooseEmptyState } from '../empty-states.ts';
 import { readFlag } from '../form-values.ts';
 import type { Block } from '../view.ts';
 import { createLeadForm, parseLeadForm } from './lead-form.ts';
-import { createNoMatchState, createPartnerFilterFields, hasFilters } from './shared-parts.ts';
+import { createPartnerFilterFields } from './partner-parts.ts';
+
+function formatDuration(minutes: number): string {
+  return minutes < 120 ? `${minutes} min` : `${Math.round(minutes / 60)} h`;
+}
 
 /** Lists the partners who can take a lead. A row links to `baseUrl`/<partner id>. */
 async function createAssigneeBlocks(
@@ -42,23 +47,17 @@ async function createAssigneeBlocks(
           isNumeric: true,
           getValue: ({ conversionPercent, wonCount, assignedCount }) =>
             conversionPercent === null
-              ? null
+              ? '–'
               : `${conversionPercent}% (${wonCount}/${assignedCount})`,
         },
         {
           label: leads.responseTime,
           isNumeric: true,
           getValue: ({ medianResponseMinutes: minutes }) =>
-            minutes === null
-              ? null
-              : minutes < 120
-                ? `${minutes} min`
-                : `${Math.round(minutes / 60)} h`,
+            minutes === null ? '–' : formatDuration(minutes),
         },
       ],
-      hasFilters(query)
-        ? createNoMatchState(context, baseUrl)
-        : { iconName: 'people', ...leads.noAssignees },
+      chooseEmptyState(context, baseUrl, { iconName: 'people', ...leads.noAssignees }),
     ),
   ];
 }

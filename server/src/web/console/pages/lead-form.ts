@@ -2,7 +2,8 @@ import type { Lead } from '../../../db/schema/leads.ts';
 import { newLeadSchema } from '../../../modules/leads/operator-schemas.ts';
 import { createOptions } from '../blocks.ts';
 import type { BaseContext, FormValues } from '../define-page.ts';
-import { parseForm, readFlag, readText } from '../form-values.ts';
+import { readFlag, readText } from '../form-values.ts';
+import { parseForm } from '../parse-form.ts';
 import { toNumber } from '../typed-input.ts';
 import type { Field, FormBlock } from '../view.ts';
 

@@ -1,14 +1,15 @@
 import { idParamsSchema } from '../../../http/field-schemas.ts';
+import { findText } from '../../../i18n/console/console-text.ts';
 import { editLead } from '../../../modules/leads/edit-lead.ts';
 import { getOperatorLead, listOperatorLeads } from '../../../modules/leads/list-operator-leads.ts';
 import { operatorLeadListQuerySchema } from '../../../modules/leads/operator-schemas.ts';
 import { createOptions, createSearchField, createTable } from '../blocks.ts';
 import { definePage } from '../define-page.ts';
-import { findText } from '../send-view.ts';
+import { chooseEmptyState } from '../empty-states.ts';
 import { toStatus } from '../status-values.ts';
 import type { Link } from '../view.ts';
 import { createLeadForm, parseLeadForm } from './lead-form.ts';
-import { createNoMatchState, hasFilters, toPartnerLink } from './shared-parts.ts';
+import { toPartnerLink } from './partner-parts.ts';
 
 const leadListPage = definePage({
   path: '/leads',
@@ -76,9 +77,7 @@ const leadListPage = definePage({
             },
             { label: common.status, getValue: (lead) => toStatus(leads.states, lead.state) },
           ],
-          hasFilters(query)
-            ? createNoMatchState(context, '/console/leads')
-            : { iconName: 'chatbubbles', ...leads.empty },
+          chooseEmptyState(context, '/console/leads', { iconName: 'chatbubbles', ...leads.empty }),
         ),
       ],
     };

@@ -3,20 +3,20 @@ import { formatBookingCode } from '../../../domain/text.ts';
 import { getManifest, listDepartures } from '../../../modules/check-in/get-manifest.ts';
 import { manifestQuerySchema } from '../../../modules/check-in/schemas.ts';
 import type { Booking } from '../../../modules/check-in/select-bookings.ts';
-import { createTable } from '../blocks.ts';
+import { createDateFilterField, createTable } from '../blocks.ts';
 import { definePage, type OperatorContext } from '../define-page.ts';
 import type { Link, TableBlock } from '../view.ts';
-import { buildBookingsUrl, toSaleStatus } from './shared-parts.ts';
+import { buildBookingsUrl, toSaleStatus } from './booking-parts.ts';
 
 type Departure = Awaited<ReturnType<typeof listDepartures>>[number];
 
 export function sumDepartures(departures: Departure[]) {
-  const sum = (name: 'bookingCount' | 'guestCount' | 'checkedInGuestCount') =>
+  const sumCounts = (name: 'bookingCount' | 'guestCount' | 'checkedInGuestCount') =>
     departures.reduce((total, departure) => total + departure[name], 0);
   return {
-    bookingCount: sum('bookingCount'),
-    guestCount: sum('guestCount'),
-    checkedInGuestCount: sum('checkedInGuestCount'),
+    bookingCount: sumCounts('bookingCount'),
+    guestCount: sumCounts('guestCount'),
+    checkedInGuestCount: sumCounts('checkedInGuestCount'),
   };
 }
 
@@ -87,7 +87,7 @@ const departuresPage = definePage({
       blocks: [
         isAdmin && {
           type: 'filters',
-          fields: [{ name: 'date', control: 'date', label: text.common.date, value: date }],
+          fields: [createDateFilterField(text.common.date, date)],
         },
         { type: 'filters', chips: { name: 'date', value: date, options: dayOptions } },
         totals.bookingCount > 0 && {
@@ -140,6 +140,23 @@ function createBookingTable(context: OperatorContext, bookings: Booking[]): Tabl
   ]);
 }
 
+function listDepartureActions(
+  { text: { manifest } }: OperatorContext,
+  date: string,
+  { productId, slot, isClosed, bookingCount }: Departure,
+): Link[] {
+  const search = new URLSearchParams({ productId, date, slot });
+  const reopenLink = { label: manifest.reopen.action, href: `/console/manifest/reopen?${search}` };
+  const closeLink: Link = {
+    label: manifest.close.action,
+    href: `/console/manifest/close?${search}`,
+    variant: 'danger',
+  };
+  if (!isClosed) return [closeLink];
+  // Closing again moves or refunds the bookings that remain on the departure.
+  return bookingCount > 0 ? [reopenLink, closeLink] : [reopenLink];
+}
+
 const bookingsPage = definePage({
   path: '/manifest/bookings',
   access: 'scanner',
@@ -149,31 +166,16 @@ const bookingsPage = definePage({
     const { date, departures, bookings } = await getManifest(dependencies, operator, query, locale);
     const tables = departures.map((departure): TableBlock => {
       const { productId, slot, isClosed, bookingCount, guestCount } = departure;
-      const search = new URLSearchParams({ productId, date, slot });
-      const adminActions: Link[] = [
-        ...(isClosed
-          ? [{ label: text.manifest.reopen.action, href: `/console/manifest/reopen?${search}` }]
-          : []),
-        ...(!isClosed || bookingCount > 0
-          ? [
-              {
-                label: text.manifest.close.action,
-                href: `/console/manifest/close?${search}`,
-                variant: 'danger' as const,
-              },
-            ]
-          : []),
-      ];
-      const ownBookings = bookings.filter(
+      const departureBookings = bookings.filter(
         (row) => row.productId === productId && row.slot === slot,
       );
       return {
-        ...createBookingTable(context, ownBookings),
+        ...createBookingTable(context, departureBookings),
         title: `${slot} · ${departure.productName}`,
         caption: isClosed
           ? text.manifest.closedCaption
           : `${text.manifest.bookingCount(bookingCount)} · ${text.manifest.guestCount(guestCount)}`,
-        actions: operator.role === 'admin' ? adminActions : [],
+        actions: operator.role === 'admin' ? listDepartureActions(context, date, departure) : [],
       };
     });
     return {

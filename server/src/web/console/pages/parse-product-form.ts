@@ -1,11 +1,13 @@
 import { mapLocales } from '../../../domain/locale.ts';
-import { ApiError, createValidationError } from '../../../errors.ts';
-import { parseInput } from '../../../http/parse-input.ts';
+import { formatMoney } from '../../../domain/money.ts';
 import { type NewProduct, newProductSchema } from '../../../modules/catalog/operator-schemas.ts';
 import type { FormValues } from '../define-page.ts';
 import { readFlag, readLines, readList, readText } from '../form-values.ts';
-import { splitList, toCentavos, toDates, toNumber, toSlots } from '../typed-input.ts';
+import { type FormFieldError, parseForm } from '../parse-form.ts';
+import { toCentavos, toCoordinates, toDates, toNumber, toSlots } from '../typed-input.ts';
 import { MAX_INCLUSION_COUNT } from './product-form.ts';
+
+type TypedProduct = ReturnType<typeof readProduct>;
 
 function readLocalized(form: FormValues, name: string) {
   return mapLocales((locale) => readText(form, `${name}.${locale}`));
@@ -33,9 +35,6 @@ function readInclusions(form: FormValues) {
 
 function readProduct(form: FormValues) {
   const readNumber = (name: string) => toNumber(readText(form, name));
-  const [lat = '', ...longitudeParts] = splitList(
-    readText(form, 'coordinates').replace(/[()]/g, ''),
-  );
   const commissionType = readText(form, 'commissionType');
   const toCommissionValue = commissionType === 'fixed' ? toCentavos : toNumber;
   return {
@@ -45,8 +44,7 @@ function readProduct(form: FormValues) {
     category: readText(form, 'category'),
     zone: readText(form, 'zone'),
     active: readFlag(form, 'active'),
-    lat: toNumber(lat),
-    lng: toNumber(longitudeParts.join(' ')),
+    ...toCoordinates(readText(form, 'coordinates')),
     priceAdultMxn: toCentavos(readText(form, 'priceAdultMxn')),
     priceChildMxn: toCentavos(readText(form, 'priceChildMxn')),
     commissionType,
@@ -71,29 +69,49 @@ function readProduct(form: FormValues) {
   };
 }
 
+/** The schema counts centavos, and the form shows pesos. */
+function toAmountError(error: FormFieldError): FormFieldError {
+  if (error.code === 'invalid_integer') return { ...error, code: 'invalid_amount' };
+  return typeof error.value === 'number' ? { ...error, value: formatMoney(error.value) } : error;
+}
+
+function toTranslationError(error: FormFieldError): FormFieldError {
+  return error.code === 'required' ? { ...error, code: 'missing_translation' } : error;
+}
+
+/** Restates an error of the schema in terms of the form's fields. */
+function toProductFormError(product: TypedProduct, error: FormFieldError): FormFieldError {
+  const [name, index, ...remainingPath] = error.path.split('.');
+  switch (name) {
+    case 'lat':
+    case 'lng': {
+      const code = error.code === 'required' ? 'required' : 'invalid_coordinates';
+      return { ...error, path: 'coordinates', code };
+    }
+    case 'priceAdultMxn':
+    case 'priceChildMxn':
+      return toAmountError(error);
+    case 'commissionValue':
+      if (product.commissionType === 'fixed') return toAmountError(error);
+      return error.code === 'required' ? error : { ...error, code: 'invalid_percent' };
+    case 'inclusions': {
+      // Blank rows were skipped, so an inclusion's index can differ from its row's.
+      const rowIndex = product.inclusions[Number(index)]?.rowIndex;
+      return toTranslationError({ ...error, path: [name, rowIndex, ...remainingPath].join('.') });
+    }
+    case 'exclusions':
+    case 'whatToBring':
+    case 'sellingTips':
+    case 'instructions':
+    case 'cancellationPolicy':
+      return toTranslationError(error);
+    default:
+      return error;
+  }
+}
+
 /** Throws a 422 whose paths are the names of the form's fields. */
 export function parseProductForm(form: FormValues): NewProduct {
   const product = readProduct(form);
-  const toFieldName = (path: string) =>
-    path
-      .replace(/^(lat|lng)$/, 'coordinates')
-      // Blank rows were skipped, so an inclusion's index can differ from its row's.
-      .replace(/(?<=^inclusions\.)\d+/, (index) =>
-        String(product.inclusions[Number(index)]?.rowIndex),
-      );
-  try {
-    return parseInput(newProductSchema, product);
-  } catch (error) {
-    if (!(error instanceof ApiError)) throw error;
-    const fieldErrors = (error.extra.fieldErrors ?? []).map((fieldError) => ({
-      ...fieldError,
-      path: toFieldName(fieldError.path),
-      // An empty list of slots or days is a missing value to the person who filled in the form.
-      code:
-        /^(slots|operatingDaysOfWeek)$/.test(fieldError.path) && fieldError.code === 'too_small'
-          ? 'required'
-          : fieldError.code,
-    }));
-    throw createValidationError(...fieldErrors);
-  }
+  return parseForm(newProductSchema, product, (error) => toProductFormError(product, error));
 }

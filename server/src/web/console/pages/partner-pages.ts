@@ -6,13 +6,9 @@ import { listPartners } from '../../../modules/partners/list-partners.ts';
 import { partnerQuerySchema } from '../../../modules/partners/schemas.ts';
 import { createConfirmView, createOptions, createSearchField, createTable } from '../blocks.ts';
 import { type BaseContext, definePage } from '../define-page.ts';
+import { chooseEmptyState } from '../empty-states.ts';
 import { toStatus } from '../status-values.ts';
-import {
-  createNoMatchState,
-  createPartnerFilterFields,
-  hasFilters,
-  toPartnerLink,
-} from './shared-parts.ts';
+import { createPartnerFilterFields, toPartnerLink } from './partner-parts.ts';
 
 function toPartnerStatus(
   { text }: BaseContext,
@@ -66,9 +62,7 @@ const partnerListPage = definePage({
             },
             { label: partners.account, getValue: (partner) => toPartnerStatus(context, partner) },
           ],
-          hasFilters(query)
-            ? createNoMatchState(context, '/console/partners')
-            : { iconName: 'people', ...partners.empty },
+          chooseEmptyState(context, '/console/partners', { iconName: 'people', ...partners.empty }),
         ),
       ],
     };

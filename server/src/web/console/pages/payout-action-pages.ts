@@ -15,16 +15,19 @@ import { recordBatchResult, recordPayoutResult } from '../../../modules/payouts/
 import { getPayout } from '../../../modules/payouts/select-payouts.ts';
 import { createConfirmView, createOptions } from '../blocks.ts';
 import { type BaseContext, definePage } from '../define-page.ts';
-import { parseForm } from '../form-values.ts';
+import { parseForm } from '../parse-form.ts';
 import type { Value, View } from '../view.ts';
 import { formatAccount } from './payout-parts.ts';
 
-function createResultView({ text }: BaseContext, batchId: string, rows: [string, Value][]): View {
+function createResultView(
+  { text }: BaseContext,
+  { batchId, warning, rows }: { batchId: string; warning: string; rows: [string, Value][] },
+): View {
   const { result } = text.payouts;
   return createConfirmView({
     title: result.action,
     summary: { type: 'details', rows },
-    warning: result.warning,
+    warning,
     fields: [
       {
         name: 'state',
@@ -46,10 +49,14 @@ const batchResultPage = definePage({
   render: async (context) => {
     const { batches } = context.text.payouts;
     const batch = await getBatchProgress(context.dependencies.db, context.params.id);
-    return createResultView(context, batch.id, [
-      [batches.batch, context.format.instant(batch.createdAt)],
-      [batches.appliesTo, batches.pendingCount(batch.pendingCount)],
-    ]);
+    return createResultView(context, {
+      batchId: batch.id,
+      warning: batches.resultWarning,
+      rows: [
+        [batches.batch, context.format.instant(batch.createdAt)],
+        [batches.appliesTo, batches.pendingCount(batch.pendingCount)],
+      ],
+    });
   },
   submit: async ({ dependencies, operator, params, form }) => {
     await recordBatchResult(dependencies, operator, params.id, parseForm(batchResultSchema, form));
@@ -65,11 +72,15 @@ const payoutResultPage = definePage({
   render: async (context) => {
     const { dependencies, text, params, query } = context;
     const payout = await getPayout(dependencies.db, params.id);
-    return createResultView(context, query.batchId, [
-      [text.partners.partner, payout.partnerName],
-      [text.payouts.account, formatAccount(payout.account)],
-      [text.common.amount, `${formatMoney(payout.amountMxn)} MXN`],
-    ]);
+    return createResultView(context, {
+      batchId: query.batchId,
+      warning: text.payouts.result.warning,
+      rows: [
+        [text.partners.partner, payout.partnerName],
+        [text.payouts.account, formatAccount(payout.account)],
+        [text.common.amount, `${formatMoney(payout.amountMxn)} MXN`],
+      ],
+    });
   },
   submit: async ({ dependencies, operator, params, query, form }) => {
     const result = parseForm(payoutResultSchema, { ...form, ...query });

@@ -8,6 +8,7 @@ import { exportBatchCsv } from '../../../modules/payouts/export-batch-csv.ts';
 import { getBatchProgress, selectTransfers } from '../../../modules/payouts/get-batch.ts';
 import { listPayoutBatches } from '../../../modules/payouts/list-batches.ts';
 import { maskAccount } from '../../../modules/payouts/mask-account.ts';
+import { transferFileQuerySchema } from '../../../modules/payouts/operator-schemas.ts';
 import { sendCsv } from '../../../rendering/render-csv.ts';
 import { createConfirmView, createTable } from '../blocks.ts';
 import { definePage } from '../define-page.ts';
@@ -114,7 +115,8 @@ const batchDetailPage = definePage({
       subtitle: format.instant(batch.createdAt),
       backUrl: '/console/payouts/batches',
       actions: [
-        { label: batches.download, href: `${url}/csv`, iconName: 'downloadOutline' },
+        { label: batches.bankFile, href: `${url}/csv`, iconName: 'downloadOutline' },
+        { label: batches.excelFile, href: `${url}/csv?format=excel`, iconName: 'downloadOutline' },
         batch.pendingCount > 0 && {
           label: batches.recordAll,
           href: `${url}/result`,
@@ -175,8 +177,9 @@ const batchCsvPage = definePage({
   path: '/payouts/batches/:id/csv',
   access: 'admin',
   params: idParamsSchema,
-  render: async ({ dependencies, operator, params, response }) => {
-    sendCsv(response, await exportBatchCsv(dependencies, operator, params.id));
+  query: transferFileQuerySchema,
+  render: async ({ dependencies, operator, params, query, response }) => {
+    sendCsv(response, await exportBatchCsv(dependencies, operator, params.id, query.format));
     return undefined;
   },
 });

@@ -8,10 +8,11 @@ import { listPayouts } from '../../../modules/payouts/list-payouts.ts';
 import { operatorPayoutQuerySchema } from '../../../modules/payouts/operator-schemas.ts';
 import { createOptions, createTable } from '../blocks.ts';
 import { type BaseContext, definePage } from '../define-page.ts';
+import { chooseEmptyState } from '../empty-states.ts';
 import { toStatus } from '../status-values.ts';
 import type { Block, Link } from '../view.ts';
+import { toPartnerLink } from './partner-parts.ts';
 import { createPayoutSectionView, formatAccount, formatPeriod } from './payout-parts.ts';
-import { createNoMatchState, hasFilters, toPartnerLink } from './shared-parts.ts';
 
 type Payout = Awaited<ReturnType<typeof getOperatorPayout>>;
 
@@ -54,7 +55,9 @@ const payoutListPage = definePage({
             label: text.partners.partner,
             getValue: (payout) => ({
               text: payout.partnerName,
-              caption: formatAccount(payout.account),
+              caption: payout.partnerDeletedAt
+                ? payouts.accountDeleted
+                : formatAccount(payout.account),
               href: `/console/payouts/${payout.id}`,
             }),
           },
@@ -77,9 +80,7 @@ const payoutListPage = definePage({
             getValue: (payout) => formatMoney(payout.amountMxn),
           },
         ],
-        hasFilters(query)
-          ? createNoMatchState(context, '/console/payouts')
-          : { iconName: 'wallet', ...payouts.empty },
+        chooseEmptyState(context, '/console/payouts', { iconName: 'wallet', ...payouts.empty }),
       ),
     ]);
     return { ...view, subtitle: scope };
@@ -156,7 +157,11 @@ const payoutDetailPage = definePage({
         },
       ],
       blocks: [
-        status === 'held' && { type: 'banner', tone: 'warning', message: payouts.heldWarning },
+        status === 'held' && {
+          type: 'banner',
+          tone: 'warning',
+          message: payout.partnerDeletedAt ? payouts.accountDeletedWarning : payouts.heldWarning,
+        },
         status === 'failed' && { type: 'banner', tone: 'danger', message: payouts.failedWarning },
         {
           type: 'details',

@@ -8,11 +8,11 @@ import { previewPayoutRun } from '../../../modules/payouts/preview-run.ts';
 import { runPayouts } from '../../../modules/payouts/run-payouts.ts';
 import { createTable } from '../blocks.ts';
 import { type BaseContext, definePage } from '../define-page.ts';
-import { parseForm } from '../form-values.ts';
+import { parseForm } from '../parse-form.ts';
 import { toStatus } from '../status-values.ts';
 import type { Block } from '../view.ts';
+import { toPartnerLink } from './partner-parts.ts';
 import { createPayoutSectionView, formatPeriod } from './payout-parts.ts';
-import { toPartnerLink } from './shared-parts.ts';
 
 type Preview = Awaited<ReturnType<typeof previewPayoutRun>>;
 

@@ -2,6 +2,7 @@ import { getWeekdayName } from '../../../domain/date-format.ts';
 import { LOCALES, type Localized } from '../../../domain/locale.ts';
 import { formatMoney } from '../../../domain/money.ts';
 import { capitalizeText } from '../../../domain/text.ts';
+import { getCatalog } from '../../../modules/catalog/catalog-cache.ts';
 import type { ProductDetails } from '../../../modules/catalog/product-views.ts';
 import { createOptions } from '../blocks.ts';
 import type { BaseContext } from '../define-page.ts';
@@ -42,7 +43,7 @@ function createLocalizedFields(
   }));
 }
 
-function createBasicFields(context: BaseContext, product: Product): Field[] {
+function createBasicFields(context: BaseContext, product: Product, zones: string[]): Field[] {
   const { products } = context.text;
   return [
     ...createLocalizedFields(context, 'name', product.name),
@@ -53,7 +54,7 @@ function createBasicFields(context: BaseContext, product: Product): Field[] {
       options: createOptions(products.categories),
       columnSpan: 2,
     }),
-    createField(context, 'zone', { value: product.zone, columnSpan: 2 }),
+    createField(context, 'zone', { value: product.zone, suggestions: zones, columnSpan: 2 }),
     createField(context, 'active', {
       control: 'select',
       value: String(product.active ?? true),
@@ -94,6 +95,8 @@ function createPriceFields(context: BaseContext, product: Product): Field[] {
   ];
 }
 
+const toDayFirstDate = (date: string) => date.split('-').reverse().join('/');
+
 function createScheduleFields(context: BaseContext, product: Product): Field[] {
   const numberOptions = { ...NUMBER_OPTIONS, isOptional: true };
   return [
@@ -107,7 +110,8 @@ function createScheduleFields(context: BaseContext, product: Product): Field[] {
     }),
     createField(context, 'slots', { value: product.slots?.join(', '), columnSpan: 3 }),
     createField(context, 'closedDates', {
-      value: product.closedDates?.join(', '),
+      control: 'textarea',
+      value: product.closedDates?.map(toDayFirstDate).join(', '),
       columnSpan: 3,
       isOptional: true,
     }),
@@ -167,11 +171,12 @@ function createInclusionFields({ text }: BaseContext, { inclusions = [] }: Produ
   ]).flat();
 }
 
-export function createProductForm(
+export async function createProductForm(
   context: BaseContext,
   product: Product,
   submitLabel: string,
-): FormBlock {
+): Promise<FormBlock> {
+  const { zones } = await getCatalog(context.dependencies);
   const { groups } = context.text.products;
   const detailFields = (
     ['exclusions', 'whatToBring', 'sellingTips', 'instructions', 'cancellationPolicy'] as const
@@ -181,7 +186,7 @@ export function createProductForm(
   return {
     type: 'form',
     groups: [
-      { title: groups.basics, fields: createBasicFields(context, product) },
+      { title: groups.basics, fields: createBasicFields(context, product, zones) },
       { title: groups.price, fields: createPriceFields(context, product) },
       { title: groups.schedule, fields: createScheduleFields(context, product) },
       { title: groups.audience, fields: createAudienceFields(context, product) },

@@ -8,11 +8,11 @@ import type { ProductDetails } from '../../../modules/catalog/product-views.ts';
 import { updateProduct } from '../../../modules/catalog/update-product.ts';
 import { createOptions, createSearchField, createTable } from '../blocks.ts';
 import { type BaseContext, definePage } from '../define-page.ts';
+import { chooseEmptyState } from '../empty-states.ts';
 import { toStatus } from '../status-values.ts';
 import type { View } from '../view.ts';
 import { parseProductForm } from './parse-product-form.ts';
 import { createProductForm } from './product-form.ts';
-import { createNoMatchState, hasFilters } from './shared-parts.ts';
 
 /** The console can be opened at another origin than PUBLIC_URL, and loads images only from its own. */
 export function toLocalUrl(url: string): string {
@@ -112,9 +112,10 @@ const productListPage = definePage({
                 commissionType === 'percent' ? `${commissionValue}%` : formatMoney(commissionValue),
             },
           ],
-          hasFilters(query)
-            ? createNoMatchState(context, '/console/products')
-            : { iconName: 'compass', ...products.empty },
+          chooseEmptyState(context, '/console/products', {
+            iconName: 'compass',
+            ...products.empty,
+          }),
         ),
       ],
     };
@@ -124,10 +125,10 @@ const productListPage = definePage({
 const newProductPage = definePage({
   path: '/products/new',
   access: 'admin',
-  render: (context) => ({
+  render: async (context) => ({
     title: context.text.products.create,
     backUrl: '/console/products',
-    blocks: [createProductForm(context, {}, context.text.products.submitNew)],
+    blocks: [await createProductForm(context, {}, context.text.products.submitNew)],
   }),
   submit: async ({ dependencies, operator, form }) => {
     const product = await createProduct(dependencies, operator, parseProductForm(form));
@@ -142,7 +143,7 @@ const editProductPage = definePage({
   render: async (context) => {
     const product = await getOperatorProduct(context.dependencies, context.params.id);
     return createProductView(context, product, [
-      createProductForm(context, product, context.text.common.save),
+      await createProductForm(context, product, context.text.common.save),
     ]);
   },
   submit: async ({ dependencies, operator, params, form }) => {

@@ -19,14 +19,15 @@ import {
 import { type Booking, getBooking } from '../../../modules/check-in/select-bookings.ts';
 import { type Confirmation, createConfirmView } from '../blocks.ts';
 import { definePage, type OperatorContext, type Redirect } from '../define-page.ts';
-import { parseForm, readFlag } from '../form-values.ts';
+import { readFlag } from '../form-values.ts';
+import { parseForm } from '../parse-form.ts';
 import type { Block, View } from '../view.ts';
 import {
   buildBookingsUrl,
   createDepartureFields,
   describeBooking,
   toSaleStatus,
-} from './shared-parts.ts';
+} from './booking-parts.ts';
 
 const originQuerySchema = z.object({ from: z.literal('manifest').optional() });
 type AttendanceContext = OperatorContext & { params: { id: string }; query: { from?: 'manifest' } };
@@ -64,6 +65,7 @@ async function renderAttendance(
     fields: [{ name: 'allowDateMismatch', control: 'hidden', value: String(isAnotherDate) }],
     submitLabel: action,
     isDestructive: name === 'noShow',
+    isUnusual: isAnotherDate,
     backUrl: getReturnUrl(context, booking),
   });
 }
@@ -102,14 +104,17 @@ const noShowPage = definePage({
 function defineSaleChangePage<Schema extends z.ZodType>(change: {
   name: string;
   schema: Schema;
-  apply(
+  applyChange(
     dependencies: Dependencies,
     operator: Operator,
     saleId: string,
     input: z.output<Schema>,
   ): Promise<unknown>;
   notice: Redirect['notice'];
-  describe(context: OperatorContext, sale: OperatorSale): Promise<Omit<Confirmation, 'backUrl'>>;
+  createConfirmation(
+    context: OperatorContext,
+    sale: OperatorSale,
+  ): Promise<Omit<Confirmation, 'backUrl'>>;
 }) {
   return definePage({
     path: `/sales/:id/${change.name}`,
@@ -118,13 +123,13 @@ function defineSaleChangePage<Schema extends z.ZodType>(change: {
     render: async (context) => {
       const sale = await getOperatorSale(context.dependencies, context.params.id, context.locale);
       return createConfirmView({
-        ...(await change.describe(context, sale)),
+        ...(await change.createConfirmation(context, sale)),
         summary: createSummary(context, sale),
         backUrl: `/console/sales/${sale.id}`,
       });
     },
     submit: async ({ dependencies, operator, params, form }) => {
-      await change.apply(dependencies, operator, params.id, parseForm(change.schema, form));
+      await change.applyChange(dependencies, operator, params.id, parseForm(change.schema, form));
       return { redirectUrl: `/console/sales/${params.id}`, notice: change.notice };
     },
   });
@@ -133,9 +138,9 @@ function defineSaleChangePage<Schema extends z.ZodType>(change: {
 const reschedulePage = defineSaleChangePage({
   name: 'reschedule',
   schema: departureSchema,
-  apply: rescheduleSale,
+  applyChange: rescheduleSale,
   notice: 'rescheduled',
-  describe: async (context, sale) => {
+  createConfirmation: async (context, sale) => {
     const { reschedule } = context.text.sales;
     const { slots } = await getOperatorProduct(context.dependencies, sale.productId);
     return {
@@ -149,9 +154,9 @@ const reschedulePage = defineSaleChangePage({
 const refundPage = defineSaleChangePage({
   name: 'refund',
   schema: refundSchema,
-  apply: refundSale,
+  applyChange: refundSale,
   notice: 'refunded',
-  describe: async ({ text }, sale) => ({
+  createConfirmation: async ({ text }, sale) => ({
     ...text.sales.refund,
     fields: [{ name: 'reason', control: 'textarea', label: text.common.reason }],
     submitLabel: `${text.sales.refund.action} ${formatMoney(sale.totalMxn)} MXN`,
@@ -162,9 +167,9 @@ const refundPage = defineSaleChangePage({
 const resendVoucherPage = defineSaleChangePage({
   name: 'resend-voucher',
   schema: voucherResendSchema,
-  apply: resendSaleVoucher,
+  applyChange: resendSaleVoucher,
   notice: 'voucherQueued',
-  describe: async ({ text }, sale) => ({
+  createConfirmation: async ({ text }, sale) => ({
     ...text.sales.resend,
     fields: [
       {

@@ -5,17 +5,13 @@ import { idParamsSchema } from '../../../http/field-schemas.ts';
 import { getOperatorSale, type OperatorSale } from '../../../modules/check-in/get-operator-sale.ts';
 import { listOperatorSales } from '../../../modules/check-in/list-operator-sales.ts';
 import { operatorSaleQuerySchema } from '../../../modules/check-in/schemas.ts';
-import { createOptions, createSearchField, createTable } from '../blocks.ts';
+import { createDateFilterField, createOptions, createSearchField, createTable } from '../blocks.ts';
 import { type BaseContext, definePage } from '../define-page.ts';
+import { chooseEmptyState } from '../empty-states.ts';
 import { toStatus } from '../status-values.ts';
 import type { Block, Value, View } from '../view.ts';
-import {
-  buildBookingsUrl,
-  createNoMatchState,
-  hasFilters,
-  toPartnerLink,
-  toSaleStatus,
-} from './shared-parts.ts';
+import { buildBookingsUrl, toSaleStatus } from './booking-parts.ts';
+import { toPartnerLink } from './partner-parts.ts';
 
 const saleListPage = definePage({
   path: '/sales',
@@ -36,7 +32,7 @@ const saleListPage = definePage({
           type: 'filters',
           fields: [
             createSearchField(sales.search, query.q),
-            { name: 'date', control: 'date', label: sales.departure, value: query.date },
+            createDateFilterField(sales.departure, query.date),
             { name: 'sellerId', control: 'hidden', value: query.sellerId },
           ],
           chips: {
@@ -74,9 +70,7 @@ const saleListPage = definePage({
               getValue: (sale) => formatMoney(sale.totalMxn),
             },
           ],
-          hasFilters(query)
-            ? createNoMatchState(context, '/console/sales')
-            : { iconName: 'receipt', ...sales.empty },
+          chooseEmptyState(context, '/console/sales', { iconName: 'receipt', ...sales.empty }),
         ),
       ],
     };

@@ -8,10 +8,10 @@ import {
   deleteConsoleSession,
 } from '../../../modules/operators/console-sessions.ts';
 import { requestConsoleCode, signInToConsole } from '../../../modules/operators/console-sign-in.ts';
-import { clearCookie, readCookie, setCookie } from '../cookies.ts';
+import { clearCookie, getCsrfToken, readCookie, setCookie } from '../cookies.ts';
 import { definePage, type OperatorContext } from '../define-page.ts';
-import { parseForm } from '../form-values.ts';
 import { buildNavigation } from '../navigation.ts';
+import { parseForm } from '../parse-form.ts';
 import type { Field, View } from '../view.ts';
 
 /** Only a console path may follow sign-in, so that a link cannot redirect to another site. */
@@ -92,6 +92,16 @@ const codePage = definePage({
   },
 });
 
+/** forms.js requests this before it submits a form, which may be older than the session. */
+const csrfTokenPage = definePage({
+  path: '/csrf-token',
+  access: 'scanner',
+  render: async (context) => {
+    context.response.json({ csrfToken: getCsrfToken(context) });
+    return undefined;
+  },
+});
+
 function renderMenu({ operator, text }: OperatorContext): View {
   const { links } = buildNavigation(operator.role, text, '');
   return {
@@ -115,4 +125,4 @@ const signOutPage = definePage({
   },
 });
 
-export const sessionPages = [homePage, emailPage, codePage, menuPage, signOutPage];
+export const sessionPages = [homePage, emailPage, codePage, csrfTokenPage, menuPage, signOutPage];

@@ -220,6 +220,7 @@
 }
 .empty-state p {
   max-width: 380px;
+  text-wrap: balance;
   margin-bottom: 8px;
 }
 .empty-state-art {

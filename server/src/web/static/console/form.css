@@ -89,10 +89,20 @@ input::file-selector-button {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
+  scroll-margin-bottom: 96px;
 }
 .form-footer .button {
   flex: 1 1 auto;
   min-height: 52px;
+  font-size: 16px;
+}
+.form-footer .banner {
+  width: 100%;
+}
+.form-footer .banner a {
+  display: inline-block;
+  color: inherit;
+  text-decoration: underline;
 }
 
 .filters {
@@ -176,6 +186,11 @@ input::file-selector-button {
     border-top: 1px solid var(--border);
     background: var(--background);
   }
+}
+
+/* A transfer's result asks for a reason only when it failed. */
+.form:has([value='paid']):not(:has([value='failed']:checked)) .field:has([name='reason']) {
+  display: none;
 }
 
 /* Closing a departure asks for a new date and slot only when its sales are moved. */

@@ -126,6 +126,9 @@ button:active {
     grid-template-columns: 1fr 1fr;
     width: 100%;
   }
+  .page-header .actions > :nth-child(3):last-child {
+    grid-column: 1 / -1;
+  }
   .page-header .actions .button {
     padding-inline: 12px;
     white-space: normal;

@@ -35,6 +35,16 @@ video:not([hidden]) + .viewfinder {
   box-shadow: 0 0 0 400px rgb(17 24 39 / 40%);
   color: transparent;
 }
+#pending-status {
+  position: absolute;
+  inset: 0;
+  display: grid;
+  place-items: center;
+  background: var(--text);
+  color: #fff;
+  font-size: 24px;
+  font-weight: 700;
+}
 .code-entry {
   display: flex;
   align-items: end;

@@ -5,6 +5,7 @@ const MAX_FRAME_WIDTH = 640;
 const REQUEST_TIMEOUT_MS = 15_000;
 /** A voucher that is still in front of the camera after its result is not scanned again. */
 const REPEAT_DELAY_MS = 3000;
+const TYPED_CODE_STORAGE_KEY = 'sacbe_typed_code';
 
 const form = document.querySelector('#scanner');
 const video = form.querySelector('video');
@@ -18,6 +19,12 @@ let isSubmitting = false;
 let lastPayload;
 let lastActivityAtMs = 0;
 
+function setSubmitting(value) {
+  isSubmitting = value;
+  form.querySelector('#pending-status').hidden = !value;
+  form.querySelector('.code-entry button').disabled = value;
+}
+
 function showResult(dialog) {
   document.querySelector('.scan-result')?.remove();
   dialog.removeAttribute('open');
@@ -28,8 +35,9 @@ function showResult(dialog) {
 
 async function submitCheckIn(formData) {
   if (isSubmitting) return;
-  isSubmitting = true;
+  setSubmitting(true);
   networkError.hidden = true;
+  document.querySelector('.scan-result')?.close();
   try {
     const response = await fetch(form.action, {
       method: 'POST',
@@ -39,19 +47,20 @@ async function submitCheckIn(formData) {
     const page = new DOMParser().parseFromString(await response.text(), 'text/html');
     const dialog = page.querySelector('.scan-result');
     if (dialog) {
-      form.elements.code.value = '';
+      // An unknown code stays in its field to be corrected.
+      if (dialog.dataset.outcome !== 'not_found') form.elements.code.value = '';
       showResult(dialog);
     } else if (response.redirected || response.status === 403) {
       // The session ended or was replaced; a reload leads to sign-in or renews the CSRF token.
+      sessionStorage.setItem(TYPED_CODE_STORAGE_KEY, form.elements.code.value);
       location.reload();
     } else {
       throw new Error(`Check-in answered status ${response.status}`);
     }
   } catch {
-    document.querySelector('.scan-result')?.close();
     networkError.hidden = false;
   } finally {
-    isSubmitting = false;
+    setSubmitting(false);
   }
 }
 
@@ -97,6 +106,9 @@ async function startCamera() {
   video.hidden = false;
   setInterval(scanFrame, FRAME_INTERVAL_MS);
 }
+
+form.elements.code.value ||= sessionStorage.getItem(TYPED_CODE_STORAGE_KEY) ?? '';
+sessionStorage.removeItem(TYPED_CODE_STORAGE_KEY);
 
 startButton.addEventListener('click', startCamera);
 

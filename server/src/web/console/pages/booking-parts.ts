@@ -1,22 +1,16 @@
-import type { Dependencies } from '../../../dependencies.ts';
 import type { SaleState } from '../../../domain/sale-state.ts';
 import { formatBookingCode } from '../../../domain/text.ts';
 import { getCatalog } from '../../../modules/catalog/catalog-cache.ts';
 import type { ManifestQuery } from '../../../modules/check-in/schemas.ts';
 import type { Booking } from '../../../modules/check-in/select-bookings.ts';
-import { createOptions } from '../blocks.ts';
 import type { BaseContext } from '../define-page.ts';
 import { toStatus } from '../status-values.ts';
-import type { EmptyState, Field, RichValue, Value } from '../view.ts';
+import type { Field, RichValue, Value } from '../view.ts';
 
 export function toSaleStatus({ text }: BaseContext, state: SaleState): RichValue {
   const status = toStatus(text.sales.states, state);
   // Green marks a commission that is earned, which a sale's payment alone does not do.
   return state === 'paid' ? { ...status, tone: 'primary' } : status;
-}
-
-export function toPartnerLink({ text }: BaseContext, id: string, name: string): RichValue {
-  return { text: name || text.partners.unnamed, href: `/console/partners/${id}` };
 }
 
 export function describeBooking(
@@ -36,17 +30,6 @@ export function buildBookingsUrl({ date = '', productId = '', slot = '' }: Manif
   return `/console/manifest/bookings?${new URLSearchParams({ date, productId, slot })}`;
 }
 
-/** For a list that is empty only because of its filters. */
-export function createNoMatchState({ text }: BaseContext, listUrl: string): EmptyState {
-  const { noMatchTitle, noMatchMessage, clearFilters } = text.common;
-  const action = { label: clearFilters, href: listUrl };
-  return { iconName: 'search', title: noMatchTitle, message: noMatchMessage, action };
-}
-
-export function hasFilters({ limit: _limit, ...filters }: { limit: number }): boolean {
-  return Object.values(filters).some((value) => value !== undefined);
-}
-
 /** A select of the active products, by name. */
 export async function createProductField(
   { dependencies, locale }: BaseContext,
@@ -64,34 +47,6 @@ export async function createProductField(
     value: field.value,
     options: [{ value: '', label: field.blankLabel }, ...options],
   };
-}
-
-async function listZoneLabels(dependencies: Dependencies): Promise<Record<string, string>> {
-  const { zones } = await getCatalog(dependencies);
-  return Object.fromEntries(zones.map((zone) => [zone, zone]));
-}
-
-/** The selects that narrow a list of partners. */
-export async function createPartnerFilterFields(
-  { dependencies, text }: BaseContext,
-  query: { partnerType?: string; zone?: string },
-): Promise<Field[]> {
-  return [
-    {
-      name: 'partnerType',
-      control: 'select',
-      label: text.partners.type,
-      value: query.partnerType,
-      options: createOptions(text.partners.types, text.partners.allTypes),
-    },
-    {
-      name: 'zone',
-      control: 'select',
-      label: text.common.zone,
-      value: query.zone,
-      options: createOptions(await listZoneLabels(dependencies), text.common.allZones),
-    },
-  ];
 }
 
 /** The date and slot of a departure of a product with `slots`. */
