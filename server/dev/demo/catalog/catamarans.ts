@@ -1,13 +1,6 @@
-import type { DemoProduct } from './demo-product.ts';
-import {
-  CANCELLATION_POLICIES,
-  createInclusion,
-  EXCLUSIONS,
-  INCLUSIONS,
-  PACKING_ITEMS,
-} from './shared-text.ts';
+import { defineProducts } from './demo-product.ts';
 
-export const CATAMARANS = {
+export const CATAMARANS = defineProducts('catamaran', {
   islaMujeres: {
     name: { es: 'Isla Mujeres en catamarán', en: 'Isla Mujeres by catamaran' },
     description: {
@@ -15,7 +8,6 @@ export const CATAMARANS = {
       en: 'Sail across the most turquoise bay in the Caribbean with the Velas del Alba crew. We stop to snorkel at El Farito reef, have lunch at a beach club and leave two free hours for the town and Playa Norte.',
     },
     meetingPoint: { es: 'Marina Punta Norte, muelle 2', en: 'Marina Punta Norte, pier 2' },
-    category: 'catamaran',
     zone: 'Cancún',
     lat: 21.1447,
     lng: -86.7868,
@@ -27,14 +19,13 @@ export const CATAMARANS = {
     cutoffMinutes: 60,
     slotCapacity: 24,
     durationMinutes: 420,
-    languages: ['es', 'en'],
     tags: ['families', 'couples', 'groups'],
     partnerTypes: ['concierge'],
     minimumAge: 4,
     maximumChildAge: 11,
-    inclusions: [INCLUSIONS.lunch, INCLUSIONS.openBar, INCLUSIONS.snorkel, INCLUSIONS.beachClub],
-    exclusions: [EXCLUSIONS.dockFee, EXCLUSIONS.transport, EXCLUSIONS.tips],
-    whatToBring: [PACKING_ITEMS.swimsuit, PACKING_ITEMS.sunscreen, PACKING_ITEMS.hat],
+    inclusions: ['lunch', 'openBar', 'snorkel', 'beachClub'],
+    exclusions: ['dockFee', 'transport', 'tips'],
+    whatToBring: ['swimsuit', 'sunscreen', 'hat'],
     sellingTips: [
       {
         es: 'Es el plan ideal para el primer día completo: gusta a todas las edades.',
@@ -49,7 +40,7 @@ export const CATAMARANS = {
       es: 'Llega 30 minutos antes. Trae toalla y bloqueador biodegradable.',
       en: 'Arrive 30 minutes early. Bring a towel and reef-safe sunscreen.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.weather,
+    cancellationPolicy: 'weather',
     photoNames: ['catamaran', 'catamaran-detail', 'beach-club'],
   },
   sunsetSail: {
@@ -62,12 +53,10 @@ export const CATAMARANS = {
       es: 'Muelle Brisa Coral, Puerto Juárez',
       en: 'Brisa Coral pier, Puerto Juárez',
     },
-    category: 'catamaran',
     zone: 'Cancún',
     lat: 21.1849,
     lng: -86.8066,
     priceAdultMxn: 125_000,
-    priceChildMxn: 0,
     commissionType: 'percent',
     commissionValue: 14,
     slots: ['17:00'],
@@ -75,17 +64,12 @@ export const CATAMARANS = {
     cutoffMinutes: 90,
     slotCapacity: 16,
     durationMinutes: 120,
-    languages: ['es', 'en', 'fr'],
+    otherLanguages: ['fr'],
     tags: ['couples', 'adults_only'],
     partnerTypes: ['concierge', 'creator'],
-    minimumAge: 18,
-    inclusions: [
-      createInclusion('drinks', 'Vino espumoso', 'Sparkling wine'),
-      INCLUSIONS.snacks,
-      INCLUSIONS.liveMusic,
-    ],
-    exclusions: [EXCLUSIONS.transport, EXCLUSIONS.tips],
-    whatToBring: [PACKING_ITEMS.lightJacket, PACKING_ITEMS.photoId],
+    inclusions: ['sparklingWine', 'snacks', 'liveMusic'],
+    exclusions: ['transport', 'tips'],
+    whatToBring: ['lightJacket', 'photoId'],
     sellingTips: [
       {
         es: 'Pregunta si celebran algo y anótalo: la tripulación prepara un brindis.',
@@ -96,7 +80,7 @@ export const CATAMARANS = {
       es: 'Zarpamos puntuales: llega 20 minutos antes. Se aborda descalzo.',
       en: 'We leave on time, so arrive 20 minutes early. You board barefoot.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.weather,
+    cancellationPolicy: 'weather',
     photoNames: ['sunset-sail', 'sunset-sail-detail'],
   },
   yachtDay: {
@@ -105,11 +89,7 @@ export const CATAMARANS = {
       es: 'Un catamarán a motor de 52 pies, con capitán y chef, para diez pasajeros como máximo. Fondeamos en una caleta tranquila para nadar, remar en tabla y comer la pesca del día a la parrilla.',
       en: 'A 52-foot power catamaran with a captain and a chef, for ten guests at most. We anchor in a quiet cove to swim, paddleboard and eat the catch of the day off the grill.',
     },
-    meetingPoint: {
-      es: 'Náutica Tres Mareas, Puerto Aventuras',
-      en: 'Náutica Tres Mareas, Puerto Aventuras',
-    },
-    category: 'catamaran',
+    meetingPoint: 'Náutica Tres Mareas, Puerto Aventuras',
     zone: 'Puerto Aventuras',
     lat: 20.4995,
     lng: -87.2266,
@@ -122,19 +102,13 @@ export const CATAMARANS = {
     slotCapacity: 10,
     durationMinutes: 240,
     closedDayOffsets: [95, 96, 97],
-    languages: ['es', 'en'],
     tags: ['groups', 'couples', 'families'],
     partnerTypes: ['concierge', 'agency', 'sales_team'],
     minimumAge: 3,
     maximumChildAge: 11,
-    inclusions: [
-      createInclusion('meal', 'Chef a bordo', 'Chef on board'),
-      INCLUSIONS.openBar,
-      INCLUSIONS.snorkel,
-      createInclusion('equipment', 'Tablas de remo', 'Paddleboards'),
-    ],
-    exclusions: [EXCLUSIONS.transport, EXCLUSIONS.tips],
-    whatToBring: [PACKING_ITEMS.swimsuit, PACKING_ITEMS.sunscreen],
+    inclusions: ['chefOnBoard', 'openBar', 'snorkel', 'paddleboards'],
+    exclusions: ['transport', 'tips'],
+    whatToBring: ['swimsuit', 'sunscreen'],
     sellingTips: [
       {
         es: 'Un grupo de diez se queda con todo el barco: ofrécelo para cumpleaños y despedidas.',
@@ -145,7 +119,7 @@ export const CATAMARANS = {
       es: 'Muestra este voucher en la caseta de la marina y avisa de cualquier alergia al llegar.',
       en: 'Show this voucher at the marina gate and mention any allergies when you arrive.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.strict,
+    cancellationPolicy: 'strict',
     photoNames: ['yacht', 'yacht-detail', 'seafood-table'],
   },
   elCielo: {
@@ -158,7 +132,6 @@ export const CATAMARANS = {
       es: 'Muelle Estrella del Sur, Caleta de Cozumel',
       en: 'Estrella del Sur pier, Cozumel’s Caleta',
     },
-    category: 'catamaran',
     zone: 'Cozumel',
     lat: 20.4668,
     lng: -86.9804,
@@ -171,14 +144,13 @@ export const CATAMARANS = {
     cutoffMinutes: 120,
     slotCapacity: 30,
     durationMinutes: 270,
-    languages: ['es', 'en'],
     tags: ['families', 'groups'],
     partnerTypes: ['creator', 'guide', 'sales_team'],
     minimumAge: 5,
     maximumChildAge: 11,
-    inclusions: [INCLUSIONS.snorkel, INCLUSIONS.snacks, INCLUSIONS.openBar, INCLUSIONS.guide],
-    exclusions: [EXCLUSIONS.marineParkFee, { es: 'Ferry a Cozumel', en: 'Ferry to Cozumel' }],
-    whatToBring: [PACKING_ITEMS.swimsuit, PACKING_ITEMS.hat],
+    inclusions: ['snorkel', 'snacks', 'openBar', 'guide'],
+    exclusions: ['marineParkFee', 'cozumelFerry'],
+    whatToBring: ['swimsuit', 'hat'],
     sellingTips: [
       {
         es: 'Si se hospedan en Playa del Carmen, véndelo junto con el ferry de las 08:00.',
@@ -189,7 +161,7 @@ export const CATAMARANS = {
       es: 'Llega 30 minutos antes. Las estrellas de mar se miran, no se tocan.',
       en: 'Arrive 30 minutes early. Look at the starfish, but never touch them.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.weather,
+    cancellationPolicy: 'weather',
     photoNames: ['sandbar', 'sandbar-detail', 'eagle-ray'],
   },
-} satisfies Record<string, DemoProduct>;
+});

@@ -1,29 +1,18 @@
-import type { DemoProduct } from './demo-product.ts';
-import {
-  CANCELLATION_POLICIES,
-  createInclusion,
-  EXCLUSIONS,
-  INCLUSIONS,
-  PACKING_ITEMS,
-} from './shared-text.ts';
+import { defineProducts } from './demo-product.ts';
 
 const SHOWER_INSTRUCTIONS = {
   es: 'Llega 15 minutos antes, sin bloqueador ni repelente: hay que ducharse antes de entrar al agua.',
   en: 'Arrive 15 minutes early, without sunscreen or repellent: everyone showers before entering the water.',
 };
 
-export const CENOTES = {
+export const CENOTES = defineProducts('cenote', {
   hiddenCenotes: {
     name: { es: 'Tres cenotes escondidos', en: 'Three hidden cenotes' },
     description: {
       es: 'Uno abierto, uno en caverna y uno iluminado por un solo rayo de sol, los tres en un rancho familiar al que no llegan autobuses. Al final hay pollo pibil bajo la palapa.',
       en: 'One open, one in a cavern and one lit by a single shaft of sun, all on a family ranch that no coach reaches. Chicken pibil is served under the palapa at the end.',
     },
-    meetingPoint: {
-      es: 'Rancho Tres Luces, Ruta de los Cenotes km 17',
-      en: 'Rancho Tres Luces, Ruta de los Cenotes km 17',
-    },
-    category: 'cenote',
+    meetingPoint: 'Rancho Tres Luces, Ruta de los Cenotes km 17',
     zone: 'Puerto Morelos',
     lat: 20.8712,
     lng: -87.0436,
@@ -35,14 +24,13 @@ export const CENOTES = {
     cutoffMinutes: 120,
     slotCapacity: 16,
     durationMinutes: 300,
-    languages: ['es', 'en'],
     tags: ['families', 'couples'],
     partnerTypes: ['concierge', 'driver', 'guide', 'creator'],
     minimumAge: 4,
     maximumChildAge: 11,
-    inclusions: [INCLUSIONS.admission, INCLUSIONS.guide, INCLUSIONS.lifeJacket, INCLUSIONS.lunch],
-    exclusions: [EXCLUSIONS.transport, EXCLUSIONS.photos],
-    whatToBring: [PACKING_ITEMS.swimsuit, PACKING_ITEMS.waterShoes, PACKING_ITEMS.dryClothes],
+    inclusions: ['admission', 'guide', 'lifeJacket', 'lunch'],
+    exclusions: ['transport', 'photos'],
+    whatToBring: ['swimsuit', 'waterShoes', 'dryClothes'],
     sellingTips: [
       {
         es: 'Es la mejor alternativa cuando hay sargazo o el puerto está cerrado.',
@@ -54,7 +42,7 @@ export const CENOTES = {
       },
     ],
     instructions: SHOWER_INSTRUCTIONS,
-    cancellationPolicy: CANCELLATION_POLICIES.flexible,
+    cancellationPolicy: 'flexible',
     photoNames: ['cenote', 'cenote-detail', 'open-cenote'],
   },
   caveRiver: {
@@ -67,7 +55,6 @@ export const CENOTES = {
       es: 'Reserva Aktun Sáasil, carretera 307 km 283',
       en: 'Aktun Sáasil reserve, Highway 307 km 283',
     },
-    category: 'cenote',
     zone: 'Playa del Carmen',
     lat: 20.5853,
     lng: -87.1351,
@@ -79,18 +66,14 @@ export const CENOTES = {
     cutoffMinutes: 60,
     slotCapacity: 10,
     durationMinutes: 210,
-    languages: ['es', 'en', 'fr', 'de'],
+    otherLanguages: ['fr', 'de'],
     tags: ['families', 'couples', 'groups'],
     partnerTypes: ['guide', 'creator', 'sales_team'],
     minimumAge: 6,
     maximumChildAge: 11,
-    inclusions: [
-      createInclusion('equipment', 'Casco y neopreno', 'Helmet and wetsuit'),
-      INCLUSIONS.guide,
-      INCLUSIONS.snacks,
-    ],
-    exclusions: [EXCLUSIONS.transport, EXCLUSIONS.photos],
-    whatToBring: [PACKING_ITEMS.swimsuit, PACKING_ITEMS.dryClothes],
+    inclusions: ['helmetAndWetsuit', 'guide', 'snacks'],
+    exclusions: ['transport', 'photos'],
+    whatToBring: ['swimsuit', 'dryClothes'],
     sellingTips: [
       {
         es: 'Opera aunque llueva. Las galerías son amplias y no hace falta saber nadar.',
@@ -98,7 +81,7 @@ export const CENOTES = {
       },
     ],
     instructions: SHOWER_INSTRUCTIONS,
-    cancellationPolicy: CANCELLATION_POLICIES.flexible,
+    cancellationPolicy: 'flexible',
     photoNames: ['cave-river', 'cave-river-detail'],
   },
   jadeCenote: {
@@ -108,7 +91,6 @@ export const CENOTES = {
       en: 'An open-air pool ringed by jungle and water lilies. Paddle at your own pace, swim with the freshwater turtles and stay in a hammock for as long as you like.',
     },
     meetingPoint: { es: 'Cenote Jade, carretera a Cobá km 6', en: 'Cenote Jade, Cobá road km 6' },
-    category: 'cenote',
     zone: 'Tulum',
     lat: 20.2626,
     lng: -87.4755,
@@ -118,19 +100,13 @@ export const CENOTES = {
     commissionValue: 10_000,
     slots: ['08:30', '11:00', '14:00'],
     durationMinutes: 150,
-    languages: ['es', 'en'],
     tags: ['families', 'couples'],
     partnerTypes: ['driver', 'guide', 'creator'],
     minimumAge: 3,
     maximumChildAge: 11,
-    inclusions: [
-      INCLUSIONS.admission,
-      createInclusion('equipment', 'Kayak', 'Kayak'),
-      INCLUSIONS.snorkel,
-      INCLUSIONS.lifeJacket,
-    ],
-    exclusions: [EXCLUSIONS.transport, EXCLUSIONS.meals],
-    whatToBring: [PACKING_ITEMS.swimsuit, PACKING_ITEMS.hat],
+    inclusions: ['admission', 'kayak', 'snorkel', 'lifeJacket'],
+    exclusions: ['transport', 'meals'],
+    whatToBring: ['swimsuit', 'hat'],
     sellingTips: [
       {
         es: 'Se reserva hasta el último minuto y queda a diez minutos del centro de Tulum.',
@@ -138,7 +114,7 @@ export const CENOTES = {
       },
     ],
     instructions: SHOWER_INSTRUCTIONS,
-    cancellationPolicy: CANCELLATION_POLICIES.flexible,
+    cancellationPolicy: 'flexible',
     photoNames: ['open-cenote', 'open-cenote-detail'],
   },
   zipLines: {
@@ -151,7 +127,6 @@ export const CENOTES = {
       es: 'Parque Vuelo de Tucán, carretera 307 km 335',
       en: 'Vuelo de Tucán park, Highway 307 km 335',
     },
-    category: 'cenote',
     zone: 'Cancún',
     lat: 20.9902,
     lng: -86.8651,
@@ -164,19 +139,14 @@ export const CENOTES = {
     cutoffMinutes: 90,
     slotCapacity: 20,
     durationMinutes: 240,
-    languages: ['es', 'en', 'pt'],
+    otherLanguages: ['pt'],
     tags: ['families', 'groups'],
     partnerTypes: ['sales_team', 'driver', 'guide'],
     minimumAge: 7,
     maximumChildAge: 12,
-    inclusions: [
-      createInclusion('equipment', 'Arnés y casco', 'Harness and helmet'),
-      INCLUSIONS.guide,
-      INCLUSIONS.lunch,
-      INCLUSIONS.admission,
-    ],
-    exclusions: [EXCLUSIONS.transport, EXCLUSIONS.photos],
-    whatToBring: [PACKING_ITEMS.swimsuit, PACKING_ITEMS.waterShoes, PACKING_ITEMS.dryClothes],
+    inclusions: ['harnessAndHelmet', 'guide', 'lunch', 'admission'],
+    exclusions: ['transport', 'photos'],
+    whatToBring: ['swimsuit', 'waterShoes', 'dryClothes'],
     sellingTips: [
       {
         es: 'El favorito de los adolescentes. El peso máximo es de 120 kg.',
@@ -187,7 +157,7 @@ export const CENOTES = {
       es: 'Llega 20 minutos antes, con calzado cerrado que se pueda mojar.',
       en: 'Arrive 20 minutes early, in closed shoes that can get wet.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.weather,
+    cancellationPolicy: 'weather',
     photoNames: ['zip-line', 'zip-line-detail', 'open-cenote-detail'],
   },
-} satisfies Record<string, DemoProduct>;
+});

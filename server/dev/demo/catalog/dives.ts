@@ -1,29 +1,18 @@
-import type { DemoProduct } from './demo-product.ts';
-import {
-  CANCELLATION_POLICIES,
-  createInclusion,
-  EXCLUSIONS,
-  INCLUSIONS,
-  PACKING_ITEMS,
-} from './shared-text.ts';
+import { defineProducts } from './demo-product.ts';
 
 const DIVE_INSTRUCTIONS = {
   es: 'Llega 30 minutos antes para llenar el cuestionario médico. No vueles en las 24 horas siguientes.',
   en: 'Arrive 30 minutes early to fill in the medical form. Do not fly for 24 hours afterwards.',
 };
 
-export const DIVES = {
+export const DIVES = defineProducts('diving', {
   reefDive: {
     name: { es: 'Tu primer buceo en arrecife', en: 'Reef dive for beginners' },
     description: {
       es: 'No necesitas certificación. Practicas una hora en alberca y bajas a nueve metros en el arrecife Manchones, con un instructor por cada dos personas. Casi siempre aparece una tortuga.',
       en: 'No certification needed. Practise for an hour in the pool, then descend to nine metres on Manchones reef with one instructor for every two people. A turtle nearly always shows up.',
     },
-    meetingPoint: {
-      es: 'Buceo Carey Azul, Blvd. Kukulcán km 3.5',
-      en: 'Buceo Carey Azul, Blvd. Kukulcán km 3.5',
-    },
-    category: 'diving',
+    meetingPoint: 'Buceo Carey Azul, Blvd. Kukulcán km 3.5',
     zone: 'Cancún',
     lat: 21.1478,
     lng: -86.7935,
@@ -35,19 +24,14 @@ export const DIVES = {
     cutoffMinutes: 180,
     slotCapacity: 8,
     durationMinutes: 240,
-    languages: ['es', 'en', 'de'],
+    otherLanguages: ['de'],
     tags: ['couples', 'families'],
     partnerTypes: ['concierge', 'sales_team'],
     minimumAge: 10,
     maximumChildAge: 14,
-    inclusions: [
-      INCLUSIONS.diveGear,
-      createInclusion('guide', 'Instructor', 'Instructor'),
-      INCLUSIONS.snacks,
-      INCLUSIONS.photos,
-    ],
-    exclusions: [EXCLUSIONS.marineParkFee, EXCLUSIONS.transport],
-    whatToBring: [PACKING_ITEMS.swimsuit, PACKING_ITEMS.sunscreen],
+    inclusions: ['diveGear', 'instructor', 'snacks', 'photos'],
+    exclusions: ['marineParkFee', 'transport'],
+    whatToBring: ['swimsuit', 'sunscreen'],
     sellingTips: [
       {
         es: 'Pregunta cuándo vuelan de regreso: necesitan 24 horas después de bucear.',
@@ -55,7 +39,7 @@ export const DIVES = {
       },
     ],
     instructions: DIVE_INSTRUCTIONS,
-    cancellationPolicy: CANCELLATION_POLICIES.weather,
+    cancellationPolicy: 'weather',
     photoNames: ['reef', 'reef-detail', 'eagle-ray-detail'],
   },
   underwaterMuseum: {
@@ -64,11 +48,7 @@ export const DIVES = {
       es: 'Cientos de figuras de tamaño real, cubiertas de coral, esperan en la arena a ocho metros de profundidad. Son dos tanques: uno en la galería sumergida y otro en el arrecife vecino.',
       en: 'Hundreds of life-size figures, overgrown with coral, stand on the sand eight metres down. Two tanks: one in the sunken gallery and one on the reef next to it.',
     },
-    meetingPoint: {
-      es: 'Ixchel Profundo, Av. Rueda Medina',
-      en: 'Ixchel Profundo, Av. Rueda Medina',
-    },
-    category: 'diving',
+    meetingPoint: 'Ixchel Profundo, Av. Rueda Medina',
     zone: 'Isla Mujeres',
     lat: 21.2547,
     lng: -86.7466,
@@ -81,14 +61,14 @@ export const DIVES = {
     cutoffMinutes: 120,
     slotCapacity: 8,
     durationMinutes: 210,
-    languages: ['es', 'en', 'fr'],
+    otherLanguages: ['fr'],
     tags: ['couples', 'groups'],
     partnerTypes: ['creator', 'guide'],
     minimumAge: 12,
     maximumChildAge: 14,
-    inclusions: [INCLUSIONS.diveGear, INCLUSIONS.guide, INCLUSIONS.admission, INCLUSIONS.water],
-    exclusions: [{ es: 'Ferry a Isla Mujeres', en: 'Ferry to Isla Mujeres' }, EXCLUSIONS.photos],
-    whatToBring: [PACKING_ITEMS.diveCard, PACKING_ITEMS.swimsuit],
+    inclusions: ['diveGear', 'guide', 'admission', 'water'],
+    exclusions: ['islaMujeresFerry', 'photos'],
+    whatToBring: ['diveCard', 'swimsuit'],
     sellingTips: [
       {
         es: 'Poca profundidad y poca corriente: ideal para quien lleva años sin bucear.',
@@ -96,7 +76,7 @@ export const DIVES = {
       },
     ],
     instructions: DIVE_INSTRUCTIONS,
-    cancellationPolicy: CANCELLATION_POLICIES.weather,
+    cancellationPolicy: 'weather',
     photoNames: ['underwater-museum', 'underwater-museum-detail', 'reef-detail'],
   },
   cavernDive: {
@@ -109,25 +89,22 @@ export const DIVES = {
       es: 'Haloclina Buzos, Av. Tulum y Géminis',
       en: 'Haloclina Buzos, Av. Tulum at Géminis',
     },
-    category: 'diving',
     zone: 'Tulum',
     lat: 20.2128,
     lng: -87.4598,
     priceAdultMxn: 380_000,
-    priceChildMxn: 0,
     commissionType: 'percent',
     commissionValue: 10,
     slots: ['08:00'],
     cutoffMinutes: 900,
     slotCapacity: 4,
     durationMinutes: 360,
-    languages: ['es', 'en', 'it'],
+    otherLanguages: ['it'],
     tags: ['adults_only', 'couples'],
     partnerTypes: ['guide', 'agency'],
-    minimumAge: 18,
-    inclusions: [INCLUSIONS.diveGear, INCLUSIONS.transport, INCLUSIONS.admission, INCLUSIONS.lunch],
-    exclusions: [{ es: 'Permiso para cámara', en: 'Camera permit' }, EXCLUSIONS.tips],
-    whatToBring: [PACKING_ITEMS.diveCard, PACKING_ITEMS.swimsuit, PACKING_ITEMS.lightJacket],
+    inclusions: ['diveGear', 'transport', 'admission', 'lunch'],
+    exclusions: ['cameraPermit', 'tips'],
+    whatToBring: ['diveCard', 'swimsuit', 'lightJacket'],
     sellingTips: [
       {
         es: 'Confirma que tengan certificación de aguas abiertas y un buceo en el último año.',
@@ -135,7 +112,7 @@ export const DIVES = {
       },
     ],
     instructions: DIVE_INSTRUCTIONS,
-    cancellationPolicy: CANCELLATION_POLICIES.strict,
+    cancellationPolicy: 'strict',
     photoNames: ['cavern-dive', 'cavern-dive-detail'],
   },
   wallDive: {
@@ -144,11 +121,7 @@ export const DIVES = {
       es: 'Déjate llevar por la corriente junto a torres de coral que caen al azul profundo. Dos tanques en lancha rápida; en invierno es común cruzarse con rayas águila.',
       en: 'Let the current carry you past coral towers that drop into deep blue. Two tanks from a fast boat; in winter, eagle rays often cross your path.',
     },
-    meetingPoint: {
-      es: 'Deriva Cozumel, Costera Sur km 4',
-      en: 'Deriva Cozumel, Costera Sur km 4',
-    },
-    category: 'diving',
+    meetingPoint: 'Deriva Cozumel, Costera Sur km 4',
     zone: 'Cozumel',
     lat: 20.4795,
     lng: -86.9722,
@@ -160,14 +133,13 @@ export const DIVES = {
     cutoffMinutes: 720,
     slotCapacity: 8,
     durationMinutes: 300,
-    languages: ['es', 'en'],
     tags: ['groups', 'couples'],
     partnerTypes: ['agency', 'guide'],
     minimumAge: 15,
     maximumChildAge: 17,
-    inclusions: [INCLUSIONS.diveGear, INCLUSIONS.guide, INCLUSIONS.snacks],
-    exclusions: [EXCLUSIONS.marineParkFee, { es: 'Nitrox', en: 'Nitrox' }],
-    whatToBring: [PACKING_ITEMS.diveCard, PACKING_ITEMS.swimsuit],
+    inclusions: ['diveGear', 'guide', 'snacks'],
+    exclusions: ['marineParkFee', 'nitrox'],
+    whatToBring: ['diveCard', 'swimsuit'],
     sellingTips: [
       {
         es: 'Todo buzo certificado ha oído hablar de Palancar: basta con nombrarlo.',
@@ -175,7 +147,7 @@ export const DIVES = {
       },
     ],
     instructions: DIVE_INSTRUCTIONS,
-    cancellationPolicy: CANCELLATION_POLICIES.weather,
+    cancellationPolicy: 'weather',
     photoNames: ['eagle-ray', 'eagle-ray-detail', 'reef'],
   },
-} satisfies Record<string, DemoProduct>;
+});

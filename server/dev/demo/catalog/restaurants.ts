@@ -1,24 +1,13 @@
-import type { DemoProduct } from './demo-product.ts';
-import {
-  CANCELLATION_POLICIES,
-  createInclusion,
-  EXCLUSIONS,
-  INCLUSIONS,
-  PACKING_ITEMS,
-} from './shared-text.ts';
+import { defineProducts } from './demo-product.ts';
 
-export const RESTAURANTS = {
+export const RESTAURANTS = defineProducts('restaurant', {
   lagoonDinner: {
     name: { es: 'Cena sobre la laguna', en: 'Dinner over the lagoon' },
     description: {
       es: 'Una mesa al borde del muelle de Casa Garza Morena, con el atardecer de Nichupté enfrente. Cinco tiempos de cocina del Caribe mexicano, con langosta y maridaje de vinos nacionales.',
       en: 'A table at the edge of the Casa Garza Morena pier, facing the Nichupté sunset. Five courses of Mexican Caribbean cooking, with lobster and a pairing of Mexican wines.',
     },
-    meetingPoint: {
-      es: 'Casa Garza Morena, Blvd. Kukulcán km 14',
-      en: 'Casa Garza Morena, Blvd. Kukulcán km 14',
-    },
-    category: 'restaurant',
+    meetingPoint: 'Casa Garza Morena, Blvd. Kukulcán km 14',
     zone: 'Cancún',
     lat: 21.0968,
     lng: -86.7689,
@@ -30,18 +19,14 @@ export const RESTAURANTS = {
     cutoffMinutes: 120,
     slotCapacity: 12,
     durationMinutes: 150,
-    languages: ['es', 'en', 'fr'],
+    otherLanguages: ['fr'],
     tags: ['couples', 'wheelchair_access'],
     partnerTypes: ['concierge', 'agency'],
     minimumAge: 8,
     maximumChildAge: 12,
-    inclusions: [
-      createInclusion('meal', 'Cinco tiempos', 'Five courses'),
-      createInclusion('drinks', 'Maridaje', 'Wine pairing'),
-      INCLUSIONS.liveMusic,
-    ],
-    exclusions: [EXCLUSIONS.transport, EXCLUSIONS.tips],
-    whatToBring: [PACKING_ITEMS.smartCasual, PACKING_ITEMS.lightJacket],
+    inclusions: ['fiveCourses', 'winePairing', 'liveMusic'],
+    exclusions: ['transport', 'tips'],
+    whatToBring: ['smartCasual', 'lightJacket'],
     sellingTips: [
       {
         es: 'La mesa de las 17:30 es la del atardecer y se agota primero.',
@@ -56,7 +41,7 @@ export const RESTAURANTS = {
       es: 'Guardamos tu mesa 15 minutos. Avisa de cualquier alergia al llegar.',
       en: 'We hold your table for 15 minutes. Mention any allergies when you arrive.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.flexible,
+    cancellationPolicy: 'flexible',
     photoNames: ['lagoon-dinner', 'lagoon-dinner-detail', 'seafood-table'],
   },
   jungleDinner: {
@@ -65,16 +50,11 @@ export const RESTAURANTS = {
       es: 'Siete tiempos cocinados a la leña y bajo tierra, servidos entre ceibas y faroles de bejuco. El menú de Raíz y Brasa cambia con la milpa y siempre tiene versión vegetariana.',
       en: 'Seven courses cooked over wood and underground, served among ceiba trees and woven lanterns. The Raíz y Brasa menu follows the harvest and always has a vegetarian version.',
     },
-    meetingPoint: {
-      es: 'Raíz y Brasa, Av. Kukulkán, Aldea Zamá',
-      en: 'Raíz y Brasa, Av. Kukulkán, Aldea Zamá',
-    },
-    category: 'restaurant',
+    meetingPoint: 'Raíz y Brasa, Av. Kukulkán, Aldea Zamá',
     zone: 'Tulum',
     lat: 20.1963,
     lng: -87.4612,
     priceAdultMxn: 310_000,
-    priceChildMxn: 0,
     commissionType: 'percent',
     commissionValue: 12,
     slots: ['19:00', '21:30'],
@@ -82,17 +62,12 @@ export const RESTAURANTS = {
     cutoffMinutes: 360,
     slotCapacity: 18,
     durationMinutes: 150,
-    languages: ['es', 'en', 'it'],
+    otherLanguages: ['it'],
     tags: ['adults_only', 'couples'],
     partnerTypes: ['creator', 'agency'],
-    minimumAge: 18,
-    inclusions: [
-      createInclusion('meal', 'Siete tiempos', 'Seven courses'),
-      INCLUSIONS.cocktail,
-      INCLUSIONS.liveMusic,
-    ],
-    exclusions: [EXCLUSIONS.extraDrinks, EXCLUSIONS.tips],
-    whatToBring: [PACKING_ITEMS.repellent, PACKING_ITEMS.walkingShoes],
+    inclusions: ['sevenCourses', 'cocktail', 'liveMusic'],
+    exclusions: ['extraDrinks', 'tips'],
+    whatToBring: ['repellent', 'walkingShoes'],
     sellingTips: [
       {
         es: 'No recibe a nadie sin reserva: tú les consigues la mesa.',
@@ -103,7 +78,7 @@ export const RESTAURANTS = {
       es: 'Sigue el sendero de velas desde la entrada. Todas las mesas empiezan a la vez.',
       en: 'Follow the candlelit path from the gate. All tables start together.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.strict,
+    cancellationPolicy: 'strict',
     photoNames: ['jungle-dinner', 'jungle-dinner-detail', 'mezcal'],
   },
   tacoWalk: {
@@ -116,7 +91,6 @@ export const RESTAURANTS = {
       es: 'Parque de las Palapas, frente al escenario',
       en: 'Parque de las Palapas, in front of the stage',
     },
-    category: 'restaurant',
     zone: 'Cancún',
     lat: 21.1611,
     lng: -86.8277,
@@ -129,18 +103,13 @@ export const RESTAURANTS = {
     cutoffMinutes: 60,
     slotCapacity: 12,
     durationMinutes: 180,
-    languages: ['es', 'en'],
     tags: ['families', 'groups', 'couples'],
     partnerTypes: ['driver', 'guide', 'creator'],
     minimumAge: 5,
     maximumChildAge: 11,
-    inclusions: [
-      createInclusion('meal', 'Cinco paradas', 'Five stops'),
-      createInclusion('drinks', 'Aguas frescas', 'Aguas frescas'),
-      INCLUSIONS.guide,
-    ],
-    exclusions: [EXCLUSIONS.alcohol, EXCLUSIONS.transport],
-    whatToBring: [PACKING_ITEMS.walkingShoes],
+    inclusions: ['fiveStops', 'aguasFrescas', 'guide'],
+    exclusions: ['alcohol', 'transport'],
+    whatToBring: ['walkingShoes'],
     sellingTips: [
       {
         es: 'Es la respuesta a «¿dónde comen ustedes?». El picante siempre va aparte.',
@@ -151,7 +120,7 @@ export const RESTAURANTS = {
       es: 'Llega con hambre y busca el mandil rojo. Caminamos unos 2 km.',
       en: 'Come hungry and look for the red apron. We walk about 2 km.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.flexible,
+    cancellationPolicy: 'flexible',
     photoNames: ['taco-street', 'taco-street-detail'],
   },
   beachLunch: {
@@ -160,8 +129,7 @@ export const RESTAURANTS = {
       es: 'Camastro y sombrilla todo el día en Club Marea Mansa, frente al mar más tranquilo de la isla. A la hora que elijas llega la langosta a la parrilla, con ceviche y arroz con coco.',
       en: 'A lounger and parasol all day at Club Marea Mansa, on the island’s calmest water. Grilled lobster arrives when you choose, with ceviche and coconut rice.',
     },
-    meetingPoint: { es: 'Club Marea Mansa, Playa Norte', en: 'Club Marea Mansa, Playa Norte' },
-    category: 'restaurant',
+    meetingPoint: 'Club Marea Mansa, Playa Norte',
     zone: 'Isla Mujeres',
     lat: 21.2603,
     lng: -86.7502,
@@ -173,17 +141,12 @@ export const RESTAURANTS = {
     cutoffMinutes: 60,
     slotCapacity: 36,
     durationMinutes: 360,
-    languages: ['es', 'en'],
     tags: ['families', 'couples', 'wheelchair_access'],
     partnerTypes: ['concierge', 'sales_team'],
     maximumChildAge: 11,
-    inclusions: [
-      createInclusion('meal', 'Langosta', 'Lobster'),
-      INCLUSIONS.beachClub,
-      INCLUSIONS.cocktail,
-    ],
-    exclusions: [{ es: 'Ferry a Isla Mujeres', en: 'Ferry to Isla Mujeres' }, EXCLUSIONS.tips],
-    whatToBring: [PACKING_ITEMS.swimsuit, PACKING_ITEMS.sunscreen],
+    inclusions: ['lobster', 'beachClub', 'cocktail'],
+    exclusions: ['islaMujeresFerry', 'tips'],
+    whatToBring: ['swimsuit', 'sunscreen'],
     sellingTips: [
       {
         es: 'A Playa Norte casi no llega sargazo. En veda, la langosta se cambia por pesca del día.',
@@ -194,7 +157,7 @@ export const RESTAURANTS = {
       es: 'Desde el muelle del ferry son diez minutos a pie, con el mar a tu izquierda.',
       en: 'From the ferry pier it is a ten-minute walk, with the sea on your left.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.weather,
+    cancellationPolicy: 'weather',
     photoNames: ['seafood-table', 'beach-club', 'beach-club-detail'],
   },
-} satisfies Record<string, DemoProduct>;
+});

@@ -1,27 +1,55 @@
 import type { InclusionKind } from '../../../src/domain/product.ts';
 
-export function createInclusion(kind: InclusionKind, es: string, en: string) {
+function createInclusion(kind: InclusionKind, es: string, en: string) {
   return { kind, label: { es, en } };
 }
 
 export const INCLUSIONS = {
-  breakfast: createInclusion('meal', 'Desayuno', 'Breakfast'),
   lunch: createInclusion('meal', 'Comida', 'Lunch'),
   snacks: createInclusion('meal', 'Botanas', 'Snacks'),
+  chefOnBoard: createInclusion('meal', 'Chef a bordo', 'Chef on board'),
+  chocolates: createInclusion('meal', 'Chocolates', 'Chocolates'),
+  fiveCourses: createInclusion('meal', 'Cinco tiempos', 'Five courses'),
+  sevenCourses: createInclusion('meal', 'Siete tiempos', 'Seven courses'),
+  fiveStops: createInclusion('meal', 'Cinco paradas', 'Five stops'),
+  lobster: createInclusion('meal', 'Langosta', 'Lobster'),
   openBar: createInclusion('drinks', 'Barra libre', 'Open bar'),
   water: createInclusion('drinks', 'Agua fría', 'Cold water'),
   cocktail: createInclusion('drinks', 'Coctel', 'Cocktail'),
+  sparklingWine: createInclusion('drinks', 'Vino espumoso', 'Sparkling wine'),
+  sixMezcals: createInclusion('drinks', 'Seis mezcales', 'Six mezcals'),
+  winePairing: createInclusion('drinks', 'Maridaje', 'Wine pairing'),
+  aguasFrescas: createInclusion('drinks', 'Aguas frescas', 'Aguas frescas'),
   snorkel: createInclusion('snorkel', 'Snorkel', 'Snorkel'),
   beachClub: createInclusion('beach', 'Club de playa', 'Beach club'),
   transport: createInclusion('transport', 'Transporte', 'Transport'),
+  privateVan: createInclusion('transport', 'Van privada', 'Private van'),
+  fuelAndTolls: createInclusion('transport', 'Gasolina y casetas', 'Fuel and tolls'),
+  golfCart: createInclusion('transport', 'Carrito de golf', 'Golf cart'),
   guide: createInclusion('guide', 'Guía', 'Guide'),
   driver: createInclusion('guide', 'Chofer bilingüe', 'Bilingual driver'),
+  instructor: createInclusion('guide', 'Instructor', 'Instructor'),
+  archaeologist: createInclusion('guide', 'Arqueólogo', 'Archaeologist'),
+  biologist: createInclusion('guide', 'Bióloga', 'Biologist'),
   admission: createInclusion('ticket', 'Entradas', 'Admission'),
+  skipTheLine: createInclusion('ticket', 'Acceso sin fila', 'Skip the line'),
+  frontTable: createInclusion('ticket', 'Mesa preferente', 'Front table'),
+  boatRide: createInclusion('ticket', 'Paseo en lancha', 'Boat ride'),
+  roundTrip: createInclusion('ticket', 'Viaje redondo', 'Round trip'),
+  oneWayFlight: createInclusion('ticket', 'Vuelo sencillo', 'One-way flight'),
   diveGear: createInclusion('equipment', 'Equipo de buceo', 'Dive gear'),
   lifeJacket: createInclusion('equipment', 'Chaleco', 'Life jacket'),
+  paddleboards: createInclusion('equipment', 'Tablas de remo', 'Paddleboards'),
+  helmetAndWetsuit: createInclusion('equipment', 'Casco y neopreno', 'Helmet and wetsuit'),
+  kayak: createInclusion('equipment', 'Kayak', 'Kayak'),
+  harnessAndHelmet: createInclusion('equipment', 'Arnés y casco', 'Harness and helmet'),
+  bicycle: createInclusion('equipment', 'Bicicleta', 'Bicycle'),
+  childSeat: createInclusion('equipment', 'Silla infantil', 'Child seat'),
   photos: createInclusion('photos', 'Fotos', 'Photos'),
   liveMusic: createInclusion('music', 'Música en vivo', 'Live music'),
   dj: createInclusion('music', 'DJ', 'DJ'),
+  luggage: createInclusion('other', 'Equipaje', 'Luggage'),
+  oneBag: createInclusion('other', 'Maleta de 15 kg', '15 kg bag'),
 };
 
 export const EXCLUSIONS = {
@@ -33,6 +61,15 @@ export const EXCLUSIONS = {
   meals: { es: 'Alimentos', en: 'Meals' },
   dockFee: { es: 'Derecho de muelle, se paga en la marina', en: 'Dock fee, paid at the marina' },
   marineParkFee: { es: 'Brazalete del parque marino', en: 'Marine park wristband' },
+  cozumelFerry: { es: 'Ferry a Cozumel', en: 'Ferry to Cozumel' },
+  islaMujeresFerry: { es: 'Ferry a Isla Mujeres', en: 'Ferry to Isla Mujeres' },
+  cameraPermit: { es: 'Permiso para cámara', en: 'Camera permit' },
+  nitrox: { es: 'Nitrox', en: 'Nitrox' },
+  bottleService: { es: 'Servicio de botella', en: 'Bottle service' },
+  returnTrip: { es: 'Viaje de regreso', en: 'Return trip' },
+  admissionFees: { es: 'Entradas', en: 'Admission fees' },
+  returnFlight: { es: 'Vuelo de regreso', en: 'Return flight' },
+  excessBaggage: { es: 'Exceso de equipaje', en: 'Excess baggage' },
 };
 
 export const PACKING_ITEMS = {

@@ -1,24 +1,13 @@
-import type { DemoProduct } from './demo-product.ts';
-import {
-  CANCELLATION_POLICIES,
-  createInclusion,
-  EXCLUSIONS,
-  INCLUSIONS,
-  PACKING_ITEMS,
-} from './shared-text.ts';
+import { defineProducts } from './demo-product.ts';
 
-export const TOURS = {
+export const TOURS = defineProducts('tour', {
   chichenItza: {
     name: { es: 'Chichén Itzá al amanecer', en: 'Chichén Itzá at sunrise' },
     description: {
       es: 'Entra con la primera luz, antes del calor y de los autobuses, con un arqueólogo de Rutas Kin Balam. De regreso nadamos en un cenote y comemos cochinita en una casona de Valladolid.',
       en: 'Walk in at first light, ahead of the heat and the coaches, with an archaeologist from Rutas Kin Balam. On the way back we swim in a cenote and have cochinita in a Valladolid townhouse.',
     },
-    meetingPoint: {
-      es: 'Rutas Kin Balam, Blvd. Kukulcán km 9',
-      en: 'Rutas Kin Balam, Blvd. Kukulcán km 9',
-    },
-    category: 'tour',
+    meetingPoint: 'Rutas Kin Balam, Blvd. Kukulcán km 9',
     zone: 'Cancún',
     lat: 21.1339,
     lng: -86.7474,
@@ -30,19 +19,14 @@ export const TOURS = {
     cutoffMinutes: 600,
     slotCapacity: 14,
     durationMinutes: 600,
-    languages: ['es', 'en', 'fr'],
+    otherLanguages: ['fr'],
     tags: ['couples', 'families', 'groups'],
     partnerTypes: ['guide', 'agency'],
     minimumAge: 6,
     maximumChildAge: 12,
-    inclusions: [
-      INCLUSIONS.transport,
-      INCLUSIONS.admission,
-      createInclusion('guide', 'Arqueólogo', 'Archaeologist'),
-      INCLUSIONS.lunch,
-    ],
-    exclusions: [EXCLUSIONS.alcohol, EXCLUSIONS.tips],
-    whatToBring: [PACKING_ITEMS.walkingShoes, PACKING_ITEMS.hat, PACKING_ITEMS.swimsuit],
+    inclusions: ['transport', 'admission', 'archaeologist', 'lunch'],
+    exclusions: ['alcohol', 'tips'],
+    whatToBring: ['walkingShoes', 'hat', 'swimsuit'],
     sellingTips: [
       {
         es: 'La madrugada asusta: cuenta que tendrán la pirámide sin gente y vuelven a media tarde.',
@@ -57,7 +41,7 @@ export const TOURS = {
       es: 'Llega 10 minutos antes. Hay café y pan dulce en la camioneta.',
       en: 'Arrive 10 minutes early. Coffee and pastries are waiting in the van.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.flexible,
+    cancellationPolicy: 'flexible',
     photoNames: ['chichen-itza', 'chichen-itza-detail', 'open-cenote'],
   },
   tulumRuins: {
@@ -70,7 +54,6 @@ export const TOURS = {
       es: 'Módulo Caminos de Zamá, acceso a las ruinas',
       en: 'Caminos de Zamá kiosk, entrance to the ruins',
     },
-    category: 'tour',
     zone: 'Tulum',
     lat: 20.2171,
     lng: -87.4372,
@@ -82,13 +65,13 @@ export const TOURS = {
     cutoffMinutes: 60,
     slotCapacity: 18,
     durationMinutes: 180,
-    languages: ['es', 'en', 'it', 'de'],
+    otherLanguages: ['it', 'de'],
     tags: ['families', 'couples', 'wheelchair_access'],
     partnerTypes: ['guide', 'driver', 'agency'],
     maximumChildAge: 12,
-    inclusions: [INCLUSIONS.admission, INCLUSIONS.guide, INCLUSIONS.water],
-    exclusions: [EXCLUSIONS.transport, EXCLUSIONS.meals],
-    whatToBring: [PACKING_ITEMS.hat, PACKING_ITEMS.walkingShoes, PACKING_ITEMS.swimsuit],
+    inclusions: ['admission', 'guide', 'water'],
+    exclusions: ['transport', 'meals'],
+    whatToBring: ['hat', 'walkingShoes', 'swimsuit'],
     sellingTips: [
       {
         es: 'Hay poca sombra: con niños o personas mayores, recomienda las 08:00.',
@@ -99,7 +82,7 @@ export const TOURS = {
       es: 'Busca la sombrilla amarilla 15 minutos antes. No se permiten botellas desechables.',
       en: 'Look for the yellow umbrella 15 minutes early. Disposable bottles are not allowed.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.flexible,
+    cancellationPolicy: 'flexible',
     photoNames: ['tulum', 'tulum-detail'],
   },
   coba: {
@@ -112,7 +95,6 @@ export const TOURS = {
       es: 'Pedal Maya, Constituyentes y Avenida 10',
       en: 'Pedal Maya, Constituyentes at 10th Avenue',
     },
-    category: 'tour',
     zone: 'Playa del Carmen',
     lat: 20.6299,
     lng: -87.0706,
@@ -125,19 +107,13 @@ export const TOURS = {
     cutoffMinutes: 720,
     slotCapacity: 12,
     durationMinutes: 480,
-    languages: ['es', 'en'],
     tags: ['families', 'groups'],
     partnerTypes: ['guide', 'agency', 'creator'],
     minimumAge: 6,
     maximumChildAge: 12,
-    inclusions: [
-      INCLUSIONS.transport,
-      INCLUSIONS.admission,
-      createInclusion('equipment', 'Bicicleta', 'Bicycle'),
-      INCLUSIONS.lunch,
-    ],
-    exclusions: [EXCLUSIONS.extraDrinks, EXCLUSIONS.tips],
-    whatToBring: [PACKING_ITEMS.walkingShoes, PACKING_ITEMS.repellent],
+    inclusions: ['transport', 'admission', 'bicycle', 'lunch'],
+    exclusions: ['extraDrinks', 'tips'],
+    whatToBring: ['walkingShoes', 'repellent'],
     sellingTips: [
       {
         es: 'Perfecto para quien ya conoce Chichén Itzá. Si no pedalean, hay triciclo con conductor.',
@@ -148,7 +124,7 @@ export const TOURS = {
       es: 'Llega 15 minutos antes. La ruta es plana, de unos 6 km.',
       en: 'Arrive 15 minutes early. The route is flat and about 6 km long.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.flexible,
+    cancellationPolicy: 'flexible',
     photoNames: ['coba', 'coba-detail'],
   },
   pinkLagoon: {
@@ -161,7 +137,6 @@ export const TOURS = {
       es: 'Viajes Sal Rosa, Av. Bonampak y Cobá',
       en: 'Viajes Sal Rosa, Av. Bonampak at Av. Cobá',
     },
-    category: 'tour',
     zone: 'Cancún',
     lat: 21.1563,
     lng: -86.8203,
@@ -174,19 +149,14 @@ export const TOURS = {
     cutoffMinutes: 720,
     slotCapacity: 14,
     durationMinutes: 720,
-    languages: ['es', 'en', 'pt'],
+    otherLanguages: ['pt'],
     tags: ['couples', 'families'],
     partnerTypes: ['creator', 'guide'],
     minimumAge: 5,
     maximumChildAge: 11,
-    inclusions: [
-      INCLUSIONS.transport,
-      createInclusion('ticket', 'Paseo en lancha', 'Boat ride'),
-      INCLUSIONS.lunch,
-      INCLUSIONS.guide,
-    ],
-    exclusions: [EXCLUSIONS.alcohol, EXCLUSIONS.tips],
-    whatToBring: [PACKING_ITEMS.hat, PACKING_ITEMS.repellent, PACKING_ITEMS.dryClothes],
+    inclusions: ['transport', 'boatRide', 'lunch', 'guide'],
+    exclusions: ['alcohol', 'tips'],
+    whatToBring: ['hat', 'repellent', 'dryClothes'],
     sellingTips: [
       {
         es: 'Enseña la foto primero. Avisa que son tres horas y media de camino.',
@@ -197,7 +167,7 @@ export const TOURS = {
       es: 'Llega 15 minutos antes. No se puede nadar en las lagunas rosas.',
       en: 'Arrive 15 minutes early. Swimming in the pink lagoons is not allowed.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.flexible,
+    cancellationPolicy: 'flexible',
     photoNames: ['pink-lagoon', 'pink-lagoon-detail'],
   },
   whaleShark: {
@@ -210,7 +180,6 @@ export const TOURS = {
       es: 'Expediciones Dominó, muelle de Punta Sam',
       en: 'Expediciones Dominó, Punta Sam pier',
     },
-    category: 'tour',
     zone: 'Cancún',
     lat: 21.2362,
     lng: -86.8024,
@@ -222,19 +191,13 @@ export const TOURS = {
     cutoffMinutes: 720,
     slotCapacity: 10,
     durationMinutes: 360,
-    languages: ['es', 'en'],
     tags: ['couples', 'groups'],
     partnerTypes: ['creator', 'guide', 'agency', 'sales_team'],
     minimumAge: 8,
     maximumChildAge: 12,
-    inclusions: [
-      INCLUSIONS.snorkel,
-      createInclusion('guide', 'Bióloga', 'Biologist'),
-      INCLUSIONS.lunch,
-      INCLUSIONS.lifeJacket,
-    ],
-    exclusions: [EXCLUSIONS.dockFee, EXCLUSIONS.photos],
-    whatToBring: [PACKING_ITEMS.swimsuit, PACKING_ITEMS.lightJacket],
+    inclusions: ['snorkel', 'biologist', 'lunch', 'lifeJacket'],
+    exclusions: ['dockFee', 'photos'],
+    whatToBring: ['swimsuit', 'lightJacket'],
     sellingTips: [
       {
         es: 'Son animales libres: explica la temporada y no prometas el avistamiento.',
@@ -245,7 +208,7 @@ export const TOURS = {
       es: 'Desayuna ligero y llega 30 minutos antes. No apto durante el embarazo.',
       en: 'Have a light breakfast and arrive 30 minutes early. Not suitable during pregnancy.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.weather,
+    cancellationPolicy: 'weather',
     photoNames: ['whale-shark', 'whale-shark-detail'],
   },
-} satisfies Record<string, DemoProduct>;
+});

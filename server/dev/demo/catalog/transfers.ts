@@ -1,13 +1,6 @@
-import type { DemoProduct } from './demo-product.ts';
-import {
-  CANCELLATION_POLICIES,
-  createInclusion,
-  EXCLUSIONS,
-  INCLUSIONS,
-  PACKING_ITEMS,
-} from './shared-text.ts';
+import { defineProducts } from './demo-product.ts';
 
-export const TRANSFERS = {
+export const TRANSFERS = defineProducts('transfer', {
   airportTransfer: {
     name: { es: 'Traslado del aeropuerto', en: 'Airport transfer' },
     description: {
@@ -18,7 +11,6 @@ export const TRANSFERS = {
       es: 'Aeropuerto de Cancún, salida de tu terminal',
       en: 'Cancún airport, your terminal’s exit',
     },
-    category: 'transfer',
     zone: 'Cancún',
     lat: 21.0403,
     lng: -86.8736,
@@ -29,18 +21,12 @@ export const TRANSFERS = {
     slots: ['06:00', '08:00', '10:00', '12:00', '14:00', '16:00', '18:00', '20:00', '22:00'],
     cutoffMinutes: 180,
     durationMinutes: 40,
-    languages: ['es', 'en'],
     tags: ['families', 'groups', 'wheelchair_access'],
     partnerTypes: ['driver', 'agency'],
     maximumChildAge: 11,
-    inclusions: [
-      createInclusion('transport', 'Van privada', 'Private van'),
-      INCLUSIONS.driver,
-      INCLUSIONS.water,
-      createInclusion('equipment', 'Silla infantil', 'Child seat'),
-    ],
-    exclusions: [{ es: 'Viaje de regreso', en: 'Return trip' }, EXCLUSIONS.tips],
-    whatToBring: [PACKING_ITEMS.photoId],
+    inclusions: ['privateVan', 'driver', 'water', 'childSeat'],
+    exclusions: ['returnTrip', 'tips'],
+    whatToBring: ['photoId'],
     sellingTips: [
       {
         es: 'Elige el horario más cercano al aterrizaje y anota el número de vuelo.',
@@ -51,7 +37,7 @@ export const TRANSFERS = {
       es: 'Sal de la terminal sin detenerte en los módulos. Tu chofer lleva camisa azul y un letrero con tu nombre.',
       en: 'Walk out of the terminal without stopping at the desks. Your driver wears a blue shirt and holds a sign with your name.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.transfer,
+    cancellationPolicy: 'transfer',
     photoNames: ['coast-road', 'coast-road-detail', 'hotel-van'],
   },
   privateDriver: {
@@ -64,7 +50,6 @@ export const TRANSFERS = {
       es: 'Lobby de tu hotel, o Casa Almendro en Playacar',
       en: 'Your hotel’s lobby, or Casa Almendro in Playacar',
     },
-    category: 'transfer',
     zone: 'Playa del Carmen',
     lat: 20.6147,
     lng: -87.0857,
@@ -76,17 +61,13 @@ export const TRANSFERS = {
     cutoffMinutes: 720,
     slotCapacity: 14,
     durationMinutes: 480,
-    languages: ['es', 'en', 'pt'],
+    otherLanguages: ['pt'],
     tags: ['families', 'groups', 'wheelchair_access'],
     partnerTypes: ['driver', 'agency'],
     maximumChildAge: 11,
-    inclusions: [
-      createInclusion('transport', 'Gasolina y casetas', 'Fuel and tolls'),
-      INCLUSIONS.driver,
-      INCLUSIONS.water,
-    ],
-    exclusions: [{ es: 'Entradas', en: 'Admission fees' }, EXCLUSIONS.meals],
-    whatToBring: [PACKING_ITEMS.walkingShoes, PACKING_ITEMS.hat],
+    inclusions: ['fuelAndTolls', 'driver', 'water'],
+    exclusions: ['admissionFees', 'meals'],
+    whatToBring: ['walkingShoes', 'hat'],
     sellingTips: [
       {
         es: 'Combínalo con un cenote y una cena: son tres ventas para el mismo día.',
@@ -97,7 +78,7 @@ export const TRANSFERS = {
       es: 'Tu chofer te escribe la noche anterior para confirmar la ruta.',
       en: 'Your driver messages you the evening before to confirm the route.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.flexible,
+    cancellationPolicy: 'flexible',
     photoNames: ['hotel-van', 'hotel-van-detail', 'tulum'],
   },
   cozumelFerry: {
@@ -110,7 +91,6 @@ export const TRANSFERS = {
       es: 'Terminal marítima, taquilla Golondrina',
       en: 'Ferry terminal, Golondrina ticket desk',
     },
-    category: 'transfer',
     zone: 'Playa del Carmen',
     lat: 20.6208,
     lng: -87.0749,
@@ -122,17 +102,12 @@ export const TRANSFERS = {
     cutoffMinutes: 30,
     slotCapacity: 60,
     durationMinutes: 40,
-    languages: ['es', 'en'],
     tags: ['families', 'groups', 'wheelchair_access'],
     partnerTypes: ['driver', 'agency', 'sales_team'],
     maximumChildAge: 11,
-    inclusions: [
-      createInclusion('ticket', 'Viaje redondo', 'Round trip'),
-      INCLUSIONS.water,
-      createInclusion('other', 'Equipaje', 'Luggage'),
-    ],
-    exclusions: [EXCLUSIONS.transport, EXCLUSIONS.meals],
-    whatToBring: [PACKING_ITEMS.photoId, PACKING_ITEMS.lightJacket],
+    inclusions: ['roundTrip', 'water', 'luggage'],
+    exclusions: ['transport', 'meals'],
+    whatToBring: ['photoId', 'lightJacket'],
     sellingTips: [
       {
         es: 'Se saltan la fila de la taquilla, que en temporada alta pasa de media hora.',
@@ -143,7 +118,7 @@ export const TRANSFERS = {
       es: 'Preséntate 20 minutos antes en la fila preferente.',
       en: 'Be in the priority line 20 minutes early.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.weather,
+    cancellationPolicy: 'weather',
     photoNames: ['ferry', 'ferry-detail'],
   },
   holboxFlight: {
@@ -156,7 +131,6 @@ export const TRANSFERS = {
       es: 'Hangar Aero Fragata, aviación general de Cancún',
       en: 'Aero Fragata hangar, Cancún general aviation',
     },
-    category: 'transfer',
     zone: 'Cancún',
     lat: 21.0451,
     lng: -86.8808,
@@ -169,21 +143,13 @@ export const TRANSFERS = {
     cutoffMinutes: 1440,
     slotCapacity: 5,
     durationMinutes: 35,
-    languages: ['es', 'en'],
     tags: ['couples', 'families'],
     partnerTypes: ['agency', 'driver', 'creator'],
     minimumAge: 2,
     maximumChildAge: 11,
-    inclusions: [
-      createInclusion('ticket', 'Vuelo sencillo', 'One-way flight'),
-      createInclusion('transport', 'Carrito de golf', 'Golf cart'),
-      createInclusion('other', 'Maleta de 15 kg', '15 kg bag'),
-    ],
-    exclusions: [
-      { es: 'Vuelo de regreso', en: 'Return flight' },
-      { es: 'Exceso de equipaje', en: 'Excess baggage' },
-    ],
-    whatToBring: [PACKING_ITEMS.photoId, PACKING_ITEMS.repellent],
+    inclusions: ['oneWayFlight', 'golfCart', 'oneBag'],
+    exclusions: ['returnFlight', 'excessBaggage'],
+    whatToBring: ['photoId', 'repellent'],
     sellingTips: [
       {
         es: 'Ofrécelo a lunas de miel con pocos días: ganan media jornada de playa.',
@@ -194,7 +160,7 @@ export const TRANSFERS = {
       es: 'Llega 40 minutos antes con identificación. Prefiere maletas blandas.',
       en: 'Arrive 40 minutes early with ID. Soft bags fit best.',
     },
-    cancellationPolicy: CANCELLATION_POLICIES.strict,
+    cancellationPolicy: 'strict',
     photoNames: ['air-taxi', 'air-taxi-detail'],
   },
-} satisfies Record<string, DemoProduct>;
+});
