@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii } from '@/constants/theme';
+import { useIsCompactWidth } from '@/hooks/use-is-compact-width';
 import { playSelectionHaptic } from '@/utils/haptics';
 import type { TabParams } from './routes';
 
@@ -25,6 +26,7 @@ interface TabButtonProps {
 
 export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWidth();
   const color = isSelected ? 'primary' : 'onPrimary';
   const label = t(`tabs.${name}`);
   return (
@@ -53,7 +55,7 @@ export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonPr
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={1.1}
-        style={styles.label}
+        style={isCompact ? styles.compactLabel : styles.label}
       >
         {label}
       </Text>
@@ -73,4 +75,6 @@ const styles = StyleSheet.create({
   selectedTab: { backgroundColor: colors.background },
   icon: { paddingHorizontal: 12 },
   label: { paddingHorizontal: 5, fontSize: 11.5 },
+  // Keeps the label inside the curve of the selected tab.
+  compactLabel: { paddingHorizontal: 7, fontSize: 10.5 },
 });

@@ -38,6 +38,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const isFilled = variant === 'primary' || variant === 'danger';
+  const hasShape = variant !== 'text' && variant !== 'dangerText';
   const labelColor = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
   return (
     <Touchable
@@ -45,7 +46,7 @@ export function Button({
       aria-busy={isPending}
       disabled={isDisabled || isPending}
       onPress={() => onPress()}
-      style={[styles.base, styles[variant], isDisabled && isFilled && styles.disabled, style]}
+      style={[styles.base, styles[variant], isDisabled && hasShape && styles.disabled, style]}
     >
       {isPending ? (
         <ActivityIndicator color={colors[labelColor]} aria-hidden />
@@ -87,6 +88,6 @@ const styles = StyleSheet.create({
   tinted: { backgroundColor: colors.primaryTint },
   text: { minWidth: sizes.touchTarget, paddingHorizontal: 0 },
   dangerText: { minWidth: sizes.touchTarget, paddingHorizontal: 0 },
-  disabled: { backgroundColor: colors.neutralTint },
+  disabled: { borderColor: colors.neutralTint, backgroundColor: colors.neutralTint },
   label: { flexShrink: 1 },
 });
