@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween, MINUTE_MS, toCancunDate, toCancunTime } from '@domain/calendar';
@@ -5,11 +6,11 @@ import { type DateStyle, formatDate } from '@domain/date-format';
 import { capitalizeText } from '@domain/text';
 import { useLocale } from './use-locale';
 
-const RELATIVE_DAY_KEYS = new Map([
+const RELATIVE_DAY_KEYS = new Map<number, ParseKeys>([
   [-1, 'common.yesterday'],
   [0, 'common.today'],
   [1, 'common.tomorrow'],
-] as const) as Map<number, 'common.yesterday' | 'common.today' | 'common.tomorrow'>;
+]);
 
 /** Formatters in the app's language and in Cancún time. */
 export function useDateFormat() {

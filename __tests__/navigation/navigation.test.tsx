@@ -1,5 +1,5 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AppState, ScrollView } from 'react-native';
+import { AppState, type AppStateStatus, ScrollView } from 'react-native';
 import { endSession, startSession } from '@/store/session';
 import { createProduct, mockCatalog } from '../catalog/catalog-fixtures';
 import { createLead, LEAD_ID, mockLead, mockLeadList } from '../leads/lead-fixtures';
@@ -12,6 +12,13 @@ import { TEST_TOKENS } from '../support/test-services';
 
 const pressTab = async (name: string) =>
   userEvent.press(await screen.findByRole('tab', { name: new RegExp(`^${name}`) }));
+
+async function changeAppState(appState: AppStateStatus) {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => {
+    for (const [eventName, listener] of calls) if (eventName === 'change') listener(appState);
+  });
+}
 
 describe('a tap on the active tab', () => {
   it.each([
@@ -75,11 +82,10 @@ describe('a return to the foreground', () => {
   ] as const)('from %s opens %i new sockets', async (appState, expectedSocketCount) => {
     await renderApp();
     await screen.findByRole('tab', { name: 'Catalog' });
-    const [, changeAppState] = jest.mocked(AppState.addEventListener).mock.calls[0];
-    await act(async () => changeAppState('active'));
+    await changeAppState('active');
     FakeWebSocket.instances = [];
-    await act(async () => changeAppState(appState));
-    await act(async () => changeAppState('active'));
+    await changeAppState(appState);
+    await changeAppState('active');
     expect(FakeWebSocket.instances).toHaveLength(expectedSocketCount);
   });
 });

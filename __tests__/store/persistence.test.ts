@@ -17,7 +17,7 @@ async function persistData(data) {
   return stopSaving;
 }
 
-async function restartWith(data) {
+async function persistAndClearMemory(data) {
   (await persistData(data))();
   queryClient.clear();
 }
@@ -26,7 +26,7 @@ afterEach(() => jest.useRealTimers());
 
 describe('the persisted cache', () => {
   it('restores data that is weeks old', async () => {
-    await restartWith(['Catamarán']);
+    await persistAndClearMemory(['Catamarán']);
     jest.useFakeTimers({ now: Date.now() + 30 * DAY_MS, advanceTimers: true });
     (await restoreQueries())();
     expect(queryClient.getQueryData(['catalog'])).toEqual(['Catamarán']);
@@ -34,13 +34,13 @@ describe('the persisted cache', () => {
 
   it('restores a query that spans several stored values', async () => {
     const text = 'ñ🌊'.repeat(500_000);
-    await restartWith(text);
+    await persistAndClearMemory(text);
     (await restoreQueries())();
     expect(queryClient.getQueryData(['catalog']) === text).toBe(true);
   });
 
   it("keeps each stored value under Android's 2 MB limit", async () => {
-    await restartWith('🌊'.repeat(2_000_000));
+    await persistAndClearMemory('🌊'.repeat(2_000_000));
     const byteCounts = (await readStoredValues()).map((value) => Buffer.byteLength(value));
     expect(Math.max(...byteCounts)).toBeLessThan(2_000_000);
   });

@@ -1,8 +1,10 @@
 import { onlineManager, QueryObserver } from '@tanstack/react-query';
+import { UNAUTHORIZED_CLOSE_CODE } from '@domain/realtime-event';
 import { queryClient } from '@/store/query-client';
 import { connectRealtime, refetchIfDisconnected } from '@/store/realtime';
 import { startSession } from '@/store/session';
 import { FakeWebSocket } from '../support/fake-web-socket';
+import { mockApi } from '../support/mock-api';
 import { TEST_TOKENS } from '../support/test-services';
 
 let disconnect;
@@ -29,6 +31,17 @@ async function receiveMessage(message) {
   await jest.advanceTimersByTimeAsync(1);
 }
 
+/** Drops the socket and returns the milliseconds until the next one is created. */
+function measureReconnectDelay(): number {
+  const droppedSocket = FakeWebSocket.getLatest();
+  const startMs = Date.now();
+  droppedSocket.drop();
+  while (FakeWebSocket.getLatest() === droppedSocket && jest.getTimerCount() > 0) {
+    jest.advanceTimersToNextTimer();
+  }
+  return Date.now() - startMs;
+}
+
 describe('the realtime socket', () => {
   it('authenticates with its first message', () => {
     FakeWebSocket.getLatest().onopen();
@@ -47,14 +60,23 @@ describe('the realtime socket', () => {
     expect(fetchSales).toHaveBeenCalledTimes(1);
   });
 
-  it('waits longer after each failed connection', () => {
-    for (const delayMs of [1000, 2000, 4000]) {
-      FakeWebSocket.getLatest().drop();
-      jest.advanceTimersByTime(delayMs);
-    }
-    FakeWebSocket.getLatest().drop();
-    jest.advanceTimersByTime(3999);
-    expect(FakeWebSocket.instances).toHaveLength(4);
+  it('doubles the delay after each failed connection, up to a maximum', () => {
+    const randomSpy = jest.spyOn(Math, 'random').mockReturnValue(0);
+    const delaysMs = Array.from({ length: 7 }, measureReconnectDelay);
+    randomSpy.mockRestore();
+    expect(delaysMs).toEqual([500, 1000, 2000, 4000, 8000, 15_000, 15_000]);
+  });
+
+  it('refreshes the session when the server rejects its token', async () => {
+    mockApi
+      .onPost('/auth/refresh')
+      .reply(200, { sessionToken: 'new-session-token', refreshToken: 'new-refresh-token' });
+    FakeWebSocket.getLatest().drop(UNAUTHORIZED_CLOSE_CODE);
+    await jest.advanceTimersByTimeAsync(1000);
+    FakeWebSocket.getLatest().onopen();
+    expect(FakeWebSocket.getLatest().sentMessages).toEqual([
+      { type: 'auth', token: 'new-session-token' },
+    ]);
   });
 
   it('reconnects at once when the network returns', () => {

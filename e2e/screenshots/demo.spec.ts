@@ -43,6 +43,7 @@ test('a day of each partner on the demo data', async ({ app, server, capture }) 
     await payInBrowser(app.page, paymentLinkUrl);
     await app.getText(app.translate('sales.event.paid')).waitFor();
     await captureGuestView('sale-paid');
+    await app.page.getByTestId('toast').waitFor({ state: 'hidden' });
     await app.getButton(app.translate('sales.action.sellAnother')).click();
     await captureGuestView('picker');
   });
