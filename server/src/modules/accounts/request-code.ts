@@ -19,7 +19,12 @@ import {
 
 const MAX_REQUESTS_PER_HOUR = 5;
 
-function storeCode({ db, clock, config }: Dependencies, scope: CodeScope, code: string) {
+export function generateCode(): string {
+  return String(randomInt(1_000_000)).padStart(6, '0');
+}
+
+/** Returns the id of the code's row. Throws a 429 past the address's limits. */
+export function storeCode({ db, clock, config }: Dependencies, scope: CodeScope, code: string) {
   const now = clock.getTime();
   return db.transaction(async (tx) => {
     await lockAndCheckDailyLimit(tx, scope, now);
@@ -49,7 +54,7 @@ function storeCode({ db, clock, config }: Dependencies, scope: CodeScope, code: 
   });
 }
 
-function renderCodeMail({ email, purpose }: CodeScope, code: string, locale: Locale): Mail {
+export function renderCodeMail({ email, purpose }: CodeScope, code: string, locale: Locale): Mail {
   const text = accountsText[locale];
   const { title, instructions } = text.codePurposes[purpose];
   return renderMessageMail({
@@ -70,7 +75,7 @@ export async function requestCode(
   locale: Locale,
 ): Promise<void> {
   const { db, logger, mailer } = dependencies;
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const code = generateCode();
   const codeId = await storeCode(dependencies, scope, code);
   try {
     await mailer.send(renderCodeMail(scope, code, locale));
