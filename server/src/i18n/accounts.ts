@@ -15,7 +15,7 @@ const es = {
     },
   } satisfies Record<CodePurpose, object>,
   codeLifetime: 'Vence en 10 minutos.',
-  codeWarning: 'Nadie de Sacbé te pedirá este código. Si no lo solicitaste, no lo compartas.',
+  codeWarning: 'Nadie de Sacbé te pedirá este código. Si no lo solicitaste, ignora este correo.',
 };
 
 const en: typeof es = {
@@ -33,7 +33,7 @@ const en: typeof es = {
   },
   codeLifetime: 'It expires in 10 minutes.',
   codeWarning:
-    'Nobody at Sacbé will ask you for this code. If you didn’t request it, don’t share it.',
+    'Nobody at Sacbé will ask you for this code. If you didn’t request it, ignore this email.',
 };
 
 export const accountsText: Localized<typeof es> = { es, en };

@@ -23,6 +23,14 @@
 .summary-body dt {
   font-size: 14px;
 }
+/* An amount never breaks; its label wraps instead. */
+.summary .detail-row dt {
+  flex: initial;
+  max-width: none;
+}
+.summary .detail-row dd {
+  flex: none;
+}
 .summary-total {
   margin-top: 6px;
   padding-top: 10px;
@@ -48,6 +56,7 @@
   height: 480px;
   margin: -4px;
   border: 0;
+  scroll-margin-top: 12px;
 }
 .form-skeleton {
   display: grid;

@@ -44,6 +44,8 @@ async function loadCardForm() {
   frame.onload = () => {
     clearTimeout(failureTimer);
     showOnly(frame);
+    // A decline appears at the top of the form, which a small phone has scrolled past.
+    if (frame.getBoundingClientRect().top < 0) frame.scrollIntoView();
   };
   frame.src = body.cardFormUrl;
 }

@@ -23,6 +23,12 @@
   font-size: 17px;
   font-weight: 600;
 }
+.detail-row:has(.price) dt {
+  flex: initial;
+}
+.detail-row .price {
+  flex: none;
+}
 .verified {
   display: inline-flex;
   align-items: center;
