@@ -65,7 +65,14 @@ test('the inquiry form', async ({ app: { locale }, page, server, capture }) => {
   await page.goto(partnerPage.url);
   await capture('public-partner-empty', FULL_PAGE);
 
-  const product = await createTestProduct(server);
+  const product = await createTestProduct(server, {
+    priceAdultMxn: 1_284_950,
+    priceChildMxn: 1_050_050,
+    maximumChildAge: 11,
+  });
+  await page.goto(`${partnerPage.url}/ask`);
+  await capture('public-inquiry', FULL_PAGE);
+
   await page.goto(`${server.url}/p/${product.id}?partner=${partnerPage.slug}`);
   await capture('public-product-without-photos');
 
