@@ -9,7 +9,7 @@ import { colors } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useOpenStatement } from '@/store/api/wallet';
 import { getErrorMessage } from '@/utils/error-message';
-import { listMonths } from '@domain/payout';
+import { listMonths } from '@domain/calendar';
 import { capitalizeText } from '@domain/text';
 
 interface StatementSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {

@@ -49,3 +49,23 @@ export function getWeekStart(date: string): string {
 export function getPayDate(date: string): string {
   return addDays(getWeekStart(date), 11);
 }
+
+/** `month` is `YYYY-MM`. */
+export function addMonths(month: string, monthCount: number): string {
+  const firstDay = new Date(`${month}-01`);
+  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return firstDay.toISOString().slice(0, 7);
+}
+
+/** The `YYYY-MM` months from that of `lastDate` back to that of `firstDate`. */
+export function listMonths(firstDate: string, lastDate: string): string[] {
+  const months = [];
+  for (
+    let month = lastDate.slice(0, 7);
+    month >= firstDate.slice(0, 7);
+    month = addMonths(month, -1)
+  ) {
+    months.push(month);
+  }
+  return months;
+}

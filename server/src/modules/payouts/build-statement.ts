@@ -1,14 +1,13 @@
 import { and, eq, gte, inArray, lt } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
+import { readSnapshot } from '../../db/read-snapshot.ts';
 import { payoutLines, payouts } from '../../db/schema/payouts.ts';
-import { toCancunDate, toInstant } from '../../domain/calendar.ts';
+import { addMonths, toCancunDate, toInstant } from '../../domain/calendar.ts';
 import type { Locale } from '../../domain/locale.ts';
-import { addMonths } from '../../domain/payout.ts';
 import { formatBookingCode } from '../../domain/text.ts';
 import { payoutsText } from '../../i18n/payouts.ts';
 import { type CsvFile, renderCsv, toPesosCell } from '../../rendering/render-csv.ts';
 import { listProjectedPayouts } from './list-projected-payouts.ts';
-import { readSnapshot } from './read-snapshot.ts';
 import { selectLines } from './select-lines.ts';
 import { selectPayouts } from './select-payouts.ts';
 

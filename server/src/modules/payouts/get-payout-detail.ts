@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
+import { readSnapshot } from '../../db/read-snapshot.ts';
 import { payoutLines } from '../../db/schema/payouts.ts';
 import type { Locale } from '../../domain/locale.ts';
-import { readSnapshot } from './read-snapshot.ts';
 import { selectLines } from './select-lines.ts';
 import { getPayout } from './select-payouts.ts';
 

@@ -1,12 +1,12 @@
 import { and, eq, gte, min, ne, or } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { getOnlyRow } from '../../db/query-helpers.ts';
+import { readSnapshot } from '../../db/read-snapshot.ts';
 import { commissionShares, payouts } from '../../db/schema/payouts.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addDays, getPayDate, toCancunDate } from '../../domain/calendar.ts';
 import { listProjectedPayouts } from './list-projected-payouts.ts';
 import { sumPendingLines } from './pending-lines.ts';
-import { readSnapshot } from './read-snapshot.ts';
 import { selectPayouts } from './select-payouts.ts';
 
 const RECENT_WEEK_COUNT = 8;

@@ -1,12 +1,12 @@
 import { and, between, eq, inArray, isNull, or, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
+import { readSnapshot } from '../../db/read-snapshot.ts';
 import { payoutLines, payouts } from '../../db/schema/payouts.ts';
 import type { Locale } from '../../domain/locale.ts';
 import { type OpenBalance, sumAmounts } from '../../domain/payout.ts';
 import { matchOlderThanCursor, type PageQuery, toPage } from '../../http/pagination.ts';
 import { runWeekExpression } from './payout-expressions.ts';
 import { projectPartnerPayouts } from './project-partner-payouts.ts';
-import { readSnapshot } from './read-snapshot.ts';
 import { selectLines } from './select-lines.ts';
 
 type LineQuery = PageQuery & { userId: string; locale: Locale };

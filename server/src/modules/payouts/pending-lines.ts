@@ -2,6 +2,7 @@ import { and, count, eq, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/connection.ts';
 import { getOnlyRow } from '../../db/query-helpers.ts';
+import { readSnapshot } from '../../db/read-snapshot.ts';
 import { products } from '../../db/schema/catalog.ts';
 import { missingCheckInReports } from '../../db/schema/check-in.ts';
 import { commissionShares } from '../../db/schema/payouts.ts';
@@ -12,7 +13,6 @@ import type { Locale } from '../../domain/locale.ts';
 import { dateSchema, idSchema, slotSchema } from '../../http/field-schemas.ts';
 import { decodeCursor, type PageQuery, toPage } from '../../http/pagination.ts';
 import { countWhere, sumCentavos } from './payout-expressions.ts';
-import { readSnapshot } from './read-snapshot.ts';
 import { getSaleFields } from './select-lines.ts';
 
 /** `earnedAt` is null for every share of a paid sale; naming it narrows the index scan. */

@@ -1,4 +1,6 @@
 import { and, count, eq, gte, inArray, sum } from 'drizzle-orm';
+import type { Database } from '../../db/connection.ts';
+import { readSnapshot } from '../../db/read-snapshot.ts';
 import { commissionShares } from '../../db/schema/payouts.ts';
 import { sales } from '../../db/schema/sales.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -7,13 +9,12 @@ import { assertTeamOwner } from './lock-team.ts';
 import { findPartnerNames, getTeamOfMember, listMembers } from './team-queries.ts';
 
 /**
- * The team's sales that were created this week and are paid or checked in. Each member has what
+ * The team's sales that were created since `periodStart` and are paid or checked in. Each member has what
  * they sold and their share of all of it. A former member appears while they have a share.
  */
-export async function getTeamWeek({ db, clock }: Dependencies, ownerId: string) {
+async function sumTeamWeek(db: Database, ownerId: string, periodStart: string) {
   const team = await getTeamOfMember(db, ownerId);
   assertTeamOwner(team, ownerId);
-  const periodStart = getWeekStart(toCancunDate(clock.getTime()));
   const isCountedSale = and(
     eq(sales.teamId, team.id),
     gte(sales.createdAt, toInstant(periodStart)),
@@ -60,4 +61,9 @@ export async function getTeamWeek({ db, clock }: Dependencies, ownerId: string) 
     commissionMxn: members.reduce((total, member) => total + member.commissionMxn, 0),
     members: members.sort((left, right) => right.commissionMxn - left.commissionMxn),
   };
+}
+
+export function getTeamWeek({ db, clock }: Dependencies, ownerId: string) {
+  const periodStart = getWeekStart(toCancunDate(clock.getTime()));
+  return readSnapshot(db, (tx) => sumTeamWeek(tx, ownerId, periodStart));
 }

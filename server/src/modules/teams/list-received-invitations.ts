@@ -1,5 +1,6 @@
 import { and, desc, eq, gt, or } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
+import { readSnapshot } from '../../db/read-snapshot.ts';
 import { type User, users } from '../../db/schema/accounts.ts';
 import { type TeamInvitation, teamInvitations, teams } from '../../db/schema/teams.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -51,26 +52,23 @@ export function listReceivedInvitations(
   page: PageQuery,
 ) {
   // One snapshot: each team's ownerId must be among the members that are read after it.
-  return db.transaction(
-    async (tx) => {
-      const rows = await selectInvitations(tx, invitee.email, page, clock.getTime());
-      const members = await listMembers(tx, ...rows.map((row) => row.team.id));
-      const hasTeam = (await selectTeamOfMember(tx, invitee.id)).length > 0;
-      const invitations = rows.map(({ invitation, ownerName, ...row }) => {
-        const team = {
-          ...row.team,
-          members: members.filter(({ teamId }) => teamId === row.team.id),
-        };
-        return {
-          ...invitation,
-          teamName: team.name,
-          ownerName,
-          blockReason: findBlockReason(invitation, team, { ...invitee, hasTeam }),
-          resultingSplits: previewSplits(invitation, team, invitee),
-        };
-      });
-      return toPage(invitations, page.limit, ({ createdAt, id }) => [createdAt, id]);
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+  return readSnapshot(db, async (tx) => {
+    const rows = await selectInvitations(tx, invitee.email, page, clock.getTime());
+    const members = await listMembers(tx, ...rows.map((row) => row.team.id));
+    const hasTeam = (await selectTeamOfMember(tx, invitee.id)).length > 0;
+    const invitations = rows.map(({ invitation, ownerName, ...row }) => {
+      const team = {
+        ...row.team,
+        members: members.filter(({ teamId }) => teamId === row.team.id),
+      };
+      return {
+        ...invitation,
+        teamName: team.name,
+        ownerName,
+        blockReason: findBlockReason(invitation, team, { ...invitee, hasTeam }),
+        resultingSplits: previewSplits(invitation, team, invitee),
+      };
+    });
+    return toPage(invitations, page.limit, ({ createdAt, id }) => [createdAt, id]);
+  });
 }

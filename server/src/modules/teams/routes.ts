@@ -1,3 +1,4 @@
+import { readSnapshot } from '../../db/read-snapshot.ts';
 import { defineRoute } from '../../http/define-route.ts';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination.ts';
 import { createTeam } from './create-team.ts';
@@ -26,7 +27,8 @@ export const teamRoutes = [
     summary: "The caller's team; 404 without one",
     access: 'partner',
     response: teamSchema,
-    handle: ({ dependencies, partner }) => getTeam(dependencies.db, partner.id),
+    handle: ({ dependencies, partner }) =>
+      readSnapshot(dependencies.db, (tx) => getTeam(tx, partner.id)),
   }),
   defineRoute({
     method: 'post',

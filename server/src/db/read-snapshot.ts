@@ -1,6 +1,6 @@
-import type { Database } from '../../db/connection.ts';
+import type { Database } from './connection.ts';
 
-/** Runs `read` on one snapshot, so that a concurrent run cannot show a line twice or not at all. */
+/** Runs `read` on one snapshot, so that its statements agree whatever commits between them. */
 export function readSnapshot<Result>(
   db: Database,
   read: (tx: Database) => Promise<Result>,
