@@ -5,9 +5,9 @@ import { idParamsSchema, idSchema, localeSchema } from '../../http/field-schemas
 import { sendCsv } from '../../rendering/render-csv.ts';
 import { buildStatement } from './build-statement.ts';
 import { createDownloadLink, linkSignatureSchema, verifyDownloadLink } from './download-links.ts';
-import { sendCfdiFile } from './read-cfdi-file.ts';
 import { cfdiFormatSchema, downloadLinkSchema, monthSchema } from './schemas.ts';
 import { getPayout } from './select-payouts.ts';
+import { sendCfdiFile } from './send-cfdi-file.ts';
 
 export const downloadRoutes = [
   defineRoute({

@@ -10,7 +10,7 @@ import {
   cfdiFieldsSchema,
   payoutResultSchema,
 } from '../../../modules/payouts/operator-schemas.ts';
-import { sendCfdiFile } from '../../../modules/payouts/read-cfdi-file.ts';
+import { sendCfdiFile } from '../../../modules/payouts/send-cfdi-file.ts';
 import { recordBatchResult, recordPayoutResult } from '../../../modules/payouts/record-results.ts';
 import { getPayout } from '../../../modules/payouts/select-payouts.ts';
 import { createConfirmView, createOptions } from '../blocks.ts';
