@@ -1,6 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../db/connection.ts';
 import { users } from '../db/schema/accounts.ts';
+import { notificationsText } from '../i18n/notifications.ts';
 import { renderMessageMail } from '../rendering/render-mail.ts';
 import type { Mailer } from './mailer.ts';
 
@@ -18,7 +19,13 @@ export function createMailPushSender(db: Database, mailer: Mailer): PushSender {
         .where(and(eq(users.id, userId), isNull(users.deletedAt)));
       if (!user) return;
       await mailer.send(
-        renderMessageMail({ to: user.email, locale: user.locale, title, paragraphs: [body] }),
+        renderMessageMail({
+          to: user.email,
+          locale: user.locale,
+          title,
+          paragraphs: [body],
+          footer: notificationsText[user.locale].mailFooter,
+        }),
       );
     },
   };
