@@ -1,43 +1,39 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '@/app/navigation/navigation-ref';
+import { pressControl } from '../catalog/press-control';
 import { mockApi } from '../support/mock-api';
 import { renderApp } from '../support/render-app';
+import { hideCommission } from './hide-commission';
+
+// The tab navigator ends a transition on a timer, whose update must run inside `act`.
+jest.useFakeTimers();
 
 const NO_BLOCKERS = { openSaleCount: 0, owedMxn: 0, teamMemberCount: 0 };
 
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-
 const findWelcomeButton = () => screen.findByRole('button', { name: 'Continue with email' });
-
-/** The tab navigator ends a transition on a timer, whose update must run inside `act`. */
-const waitForTabTransition = () => act(() => new Promise((resolve) => setTimeout(resolve, 100)));
-
-async function openProfileTab() {
-  await renderApp();
-  const tab = await screen.findByRole('tab', { name: 'Profile' });
-  fireEvent.press(tab);
-  await waitForTabTransition();
-}
 
 async function openDeletionScreen(blockers = NO_BLOCKERS) {
   mockApi.onGet('/me/deletion-blockers').reply(200, blockers);
-  await openProfileTab();
+  await renderApp();
+  await screen.findByRole('tab', { name: 'Profile' });
   await act(async () => navigationRef.navigate('DeleteAccount'));
 }
 
 async function confirmDeletion() {
-  await pressButton('Delete my account');
-  await pressButton('Delete for good');
+  await pressControl('Delete my account');
+  await pressControl('Delete for good');
 }
 
 describe('signing out', () => {
   it('returns to the welcome screen after a confirmation', async () => {
     mockApi.onPost('/auth/sign-out').reply(204);
-    await openProfileTab();
-    await pressButton('Sign out');
+    await renderApp();
+    await pressControl('Profile', 'tab');
+    await pressControl('Sign out');
     await screen.findByText('Sign out?');
-    await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+    await act(async () =>
+      fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!),
+    );
     expect(await findWelcomeButton()).toBeOnTheScreen();
   });
 });
@@ -64,6 +60,13 @@ describe('deleting the account', () => {
     await openDeletionScreen({ ...NO_BLOCKERS, owedMxn: 42_750 });
     await screen.findByText('We owe you $427.50');
     expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+
+  it('does not name the amount owed while commission is hidden', async () => {
+    hideCommission();
+    await openDeletionScreen({ ...NO_BLOCKERS, owedMxn: 42_750 });
+    await screen.findByText('You have a payout coming');
+    expect(screen.queryByText(/427/)).not.toBeOnTheScreen();
   });
 
   it("shows the server's refusal", async () => {

@@ -8,12 +8,14 @@ import { Text } from '@/components/ui/text';
 import { colors, radii } from '@/constants/theme';
 import type { Notification } from '@/store/api/notifications';
 import { NOTIFICATION_STYLES } from './notification-styles';
+import { useNotificationText } from './use-notification-text';
 import { useOpenNotification } from './use-open-notification';
 
 export function NotificationRow({ notification }: { notification: Notification }) {
   const { t } = useTranslation();
   const openNotification = useOpenNotification();
-  const { title, body, kind, readAt, createdAt } = notification;
+  const { title, body } = useNotificationText(notification);
+  const { kind, readAt, createdAt } = notification;
   const { icon, color } = NOTIFICATION_STYLES[kind];
   const time = toCancunTime(createdAt);
   const isUnread = readAt === null;

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '@domain/money';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
+import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import type { DeletionBlockers } from '@/store/api/account-deletion';
 
 export function DeletionBlockerList({ blockers }: { blockers: DeletionBlockers }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCommissionHidden } = useCommissionVisibility();
   const { openSaleCount, owedMxn, teamMemberCount } = blockers;
   const openTab = (screen: 'Sales' | 'Wallet') =>
     navigation.navigate('Tabs', { screen }, { pop: true });
@@ -24,7 +26,11 @@ export function DeletionBlockerList({ blockers }: { blockers: DeletionBlockers }
         <ListRow
           icon="wallet"
           badgeColor="green"
-          title={t('accountDeletion.owed', { amount: formatMoney(owedMxn) })}
+          title={
+            isCommissionHidden
+              ? t('accountDeletion.owedHidden')
+              : t('accountDeletion.owed', { amount: formatMoney(owedMxn) })
+          }
           subtitle={t('accountDeletion.owedHint')}
           onPress={() => openTab('Wallet')}
         />
