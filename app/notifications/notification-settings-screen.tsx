@@ -17,9 +17,8 @@ import { useNotificationSettings, useSaveNotificationSetting } from '@/store/api
 
 export function NotificationSettingsScreen() {
   const { t } = useTranslation();
-  const query = useNotificationSettings();
+  const { query, settings } = useNotificationSettings();
   const saveSetting = useSaveNotificationSetting();
-  const settings = query.data;
 
   return (
     <Screen>

@@ -1,4 +1,10 @@
-import { queryOptions, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useMutationState,
+  useQuery,
+} from '@tanstack/react-query';
 import type { NotificationKind } from '@domain/notification';
 import { invalidateQueryRoots, PERSISTED, queryClient } from '../query-client';
 import { api, type Schemas } from './client';
@@ -55,28 +61,40 @@ const settingsQueryOptions = queryOptions({
   ...PERSISTED,
 });
 
+const SAVE_SETTING_KEY = ['save-notification-setting'];
+
+interface SettingChange {
+  kind: NotificationKind;
+  isPushEnabled: boolean;
+}
+
+/** `settings` includes the saves in flight, so a switch moves at once and moves back on a failure. */
 export function useNotificationSettings() {
-  return useQuery(settingsQueryOptions);
-}
-
-function setCachedSetting(kind: NotificationKind, isPushEnabled: boolean): void {
-  queryClient.setQueryData(
-    settingsQueryOptions.queryKey,
-    (settings) => settings && { ...settings, [kind]: isPushEnabled },
+  const query = useQuery(settingsQueryOptions);
+  const pendingChanges = useMutationState({
+    filters: { mutationKey: SAVE_SETTING_KEY, status: 'pending' },
+    select: (mutation) => mutation.state.variables as SettingChange,
+  });
+  const pendingSettings = Object.fromEntries(
+    pendingChanges.map(({ kind, isPushEnabled }) => [kind, isPushEnabled]),
   );
+  return { query, settings: query.data && { ...query.data, ...pendingSettings } };
 }
 
-/** The switch moves at once, and moves back if the save fails. */
 export function useSaveNotificationSetting() {
   return useMutation({
-    mutationFn: ({ kind, isPushEnabled }: { kind: NotificationKind; isPushEnabled: boolean }) =>
+    mutationKey: SAVE_SETTING_KEY,
+    mutationFn: ({ kind, isPushEnabled }: SettingChange) =>
       api.put('/notification-settings/{kind}', { path: { kind }, body: { isPushEnabled } }),
     // Saves run in order, so the last tap is the one that the server keeps.
     scope: { id: 'notification-settings' },
-    async onMutate({ kind, isPushEnabled }) {
+    async onSuccess(_result, { kind, isPushEnabled }) {
+      // A fetch that started before the save would restore the old value.
       await queryClient.cancelQueries(settingsQueryOptions);
-      setCachedSetting(kind, isPushEnabled);
+      queryClient.setQueryData(
+        settingsQueryOptions.queryKey,
+        (settings) => settings && { ...settings, [kind]: isPushEnabled },
+      );
     },
-    onError: (_error, { kind, isPushEnabled }) => setCachedSetting(kind, !isPushEnabled),
   });
 }
