@@ -1,18 +1,21 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../catalog/press-control';
 import { getRequestBodies, mockApi } from '../support/mock-api';
 import { getCurrentRoute } from '../support/render';
 import { renderApp } from '../support/render-app';
 import { TEST_TOKENS } from '../support/test-services';
 
-async function submitEmail(email, options = {}) {
+type AppOptions = Parameters<typeof renderApp>[0];
+
+async function submitEmail(email: string, options?: AppOptions) {
   const app = await renderApp({ isSignedIn: false, ...options });
-  await userEvent.press(await screen.findByRole('button', { name: 'Continue with email' }));
+  await pressControl('Continue with email');
   fireEvent.changeText(await screen.findByLabelText('Email'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressControl('Send code');
   return app;
 }
 
-async function submitCode(code, options = {}) {
+async function submitCode(code: string, options?: AppOptions) {
   mockApi.onPost('/auth/request-code').reply(204);
   const app = await submitEmail('valeria@example.com', options);
   fireEvent.changeText(await screen.findByLabelText('Six-digit code'), code);
@@ -54,6 +57,14 @@ describe('signing in', () => {
     expect(await screen.findByText('That code isn’t right. Check it.')).toBeOnTheScreen();
   });
 
+  it('keeps the code for a retry after a lost connection', async () => {
+    mockApi.onPost('/auth/verify').networkErrorOnce();
+    mockApi.onPost('/auth/verify').reply(200, TEST_TOKENS);
+    await submitCode('482913');
+    await pressControl('Try again');
+    expect(await screen.findByRole('tab', { name: 'Catalog' })).toBeOnTheScreen();
+  });
+
   it('disables resending during the countdown', async () => {
     await submitCode('');
     expect(screen.getByRole('button', { name: /Send another code in \d+ s/ })).toBeDisabled();
@@ -62,6 +73,6 @@ describe('signing in', () => {
   it('lands an unverified partner on verification', async () => {
     mockApi.onPost('/auth/verify').reply(200, TEST_TOKENS);
     await submitCode('482913', { me: { kycState: 'none' } });
-    await waitFor(() => expect(getCurrentRoute().name).toBe('Identity'));
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('Identity'));
   });
 });

@@ -11,26 +11,30 @@ import { useNow } from '@/hooks/use-now';
 import { ApiError } from '@/store/api/api-error';
 import { getErrorMessage } from '@/utils/error-message';
 import { showToast } from '@/utils/toast';
+import { CODE_LENGTH, readCode } from './read-code';
 
-const CODE_LENGTH = 6;
 const RESEND_DELAY_MS = 30_000;
+const MAX_PASTE_LENGTH = 500;
 
 interface CodeEntryProps {
   verifyCode: (code: string) => Promise<unknown>;
   resendCode: () => Promise<unknown>;
+  /** No code is on its way, so the resend needs no countdown. */
+  hasRequestFailed?: boolean;
 }
 
 /** Six cells that submit when they are full, and a resend button with a countdown. */
-export function CodeEntry({ verifyCode, resendCode }: CodeEntryProps) {
+export function CodeEntry({ verifyCode, resendCode, hasRequestFailed }: CodeEntryProps) {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const [error, setError] = useState<unknown>();
   const [isVerifying, setVerifying] = useState(false);
   const now = useNow(1000);
   const [sentAt, setSentAt] = useState<Date | null>(now);
-  const waitSeconds = sentAt
-    ? Math.ceil((sentAt.getTime() + RESEND_DELAY_MS - now.getTime()) / 1000)
-    : 0;
+  const waitSeconds =
+    sentAt && !hasRequestFailed
+      ? Math.ceil((sentAt.getTime() + RESEND_DELAY_MS - now.getTime()) / 1000)
+      : 0;
 
   async function submitCode(fullCode: string) {
     setError(undefined);
@@ -46,8 +50,7 @@ export function CodeEntry({ verifyCode, resendCode }: CodeEntryProps) {
 
   function changeCode(text: string) {
     if (isVerifying) return;
-    // A paste can be the mail's whole subject, or the code in two groups.
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = readCode(text, code);
     setCode(digits);
     if (digits.length === CODE_LENGTH) void submitCode(digits);
   }
@@ -72,7 +75,9 @@ export function CodeEntry({ verifyCode, resendCode }: CodeEntryProps) {
         value={code}
         onChangeText={changeCode}
         cellCount={CODE_LENGTH}
-        maxLength={100}
+        maxLength={MAX_PASTE_LENGTH}
+        // The library hides the caret, and a phone then offers no Paste menu.
+        caretHidden={false}
         keyboardType="number-pad"
         textContentType="oneTimeCode"
         rootStyle={styles.cells}

@@ -20,21 +20,27 @@ export function ReauthenticationSheet({ isOpen, onClose, onVerified }: Reauthent
   const { t } = useTranslation();
   const { email } = useMe();
   const {
-    mutate: requestFirstCode,
+    mutate: requestCode,
     error: requestError,
     reset: clearRequestError,
   } = useRequestReauthenticationCode();
+  // A separate mutation, because CodeEntry shows its failure.
   const { mutateAsync: requestAnotherCode } = useRequestReauthenticationCode();
   const { mutateAsync: reauthenticate } = useReauthenticate();
 
   useEffect(() => {
-    if (isOpen) requestFirstCode();
-  }, [isOpen, requestFirstCode]);
+    if (isOpen) requestCode();
+  }, [isOpen, requestCode]);
 
   async function verifyCode(code: string) {
     await reauthenticate(code);
     onClose();
     onVerified();
+  }
+
+  function resendCode() {
+    clearRequestError();
+    return requestAnotherCode();
   }
 
   return (
@@ -46,7 +52,8 @@ export function ReauthenticationSheet({ isOpen, onClose, onVerified }: Reauthent
       )}
       <CodeEntry
         verifyCode={verifyCode}
-        resendCode={() => requestAnotherCode().then(clearRequestError)}
+        resendCode={resendCode}
+        hasRequestFailed={requestError !== null}
       />
     </Sheet>
   );
