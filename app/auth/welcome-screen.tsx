@@ -13,6 +13,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, radii, shadows, spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useIsCompactWidth } from '@/hooks/use-is-compact-width';
 import { useOpenPage } from '@/hooks/use-open-page';
 
 const WELCOME_IMAGE = require('@/assets/images/welcome.jpg');
@@ -23,6 +24,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const paddingBottom = useBottomInset();
   const openPage = useOpenPage();
   const isFocused = useIsFocused();
+  const isCompactWidth = useIsCompactWidth();
   const renderLink = (path: '/terms' | '/privacy') => (
     <Text
       role="link"
@@ -60,10 +62,10 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             </Text>
           </Column>
         </Row>
-        <Text role="heading" variant="display">
+        <Text role="heading" variant={isCompactWidth ? 'title' : 'display'}>
           {t('auth.welcomeTitle')}
         </Text>
-        <Text variant="input" color="textSecondary">
+        <Text variant={isCompactWidth ? 'body' : 'input'} color="textSecondary">
           {t('auth.welcomeMessage')}
         </Text>
         <Button

@@ -2,19 +2,21 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PartnerType } from '@domain/partner';
 import type { ScreenProps } from '@/app/navigation/routes';
+import { PartnerTypeBenefit } from '@/components/onboarding/partner-type-benefit';
 import { PartnerTypeGrid } from '@/components/onboarding/partner-type-grid';
 import { StepHeader } from '@/components/onboarding/step-header';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
 import { PageTitle } from '@/components/ui/page-title';
 import { Screen, ScreenFooter, ScreenScrollView } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
+import { useIsCompactWidth } from '@/hooks/use-is-compact-width';
 import { useUpdateMe } from '@/store/api/account';
 
 /** Saving ends the onboarding stage; the navigator then opens the third step over the catalog. */
 export function PartnerTypeScreen({ route }: ScreenProps<'PartnerType'>) {
   const { t } = useTranslation();
   const { name, zone } = route.params;
+  const isCompactWidth = useIsCompactWidth();
   const updateMe = useUpdateMe();
   const [partnerType, setPartnerType] = useState<PartnerType | null>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -32,17 +34,7 @@ export function PartnerTypeScreen({ route }: ScreenProps<'PartnerType'>) {
         <PartnerTypeGrid value={partnerType} onChange={setPartnerType} />
       </ScreenScrollView>
       <ScreenFooter>
-        {partnerType && (
-          <Text
-            variant="caption"
-            weight="medium"
-            color="primaryText"
-            align="center"
-            aria-live="polite"
-          >
-            {t(`onboarding.types.${partnerType}.benefit`)}
-          </Text>
-        )}
+        {partnerType && <PartnerTypeBenefit partnerType={partnerType} hasTitle={!isCompactWidth} />}
         {hasSubmitted && !partnerType && <FieldError error={t('onboarding.typeRequired')} />}
         <Button label={t('common.continue')} isPending={updateMe.isPending} onPress={saveProfile} />
       </ScreenFooter>

@@ -14,7 +14,9 @@ import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import { usePartnerType } from '@/hooks/use-partner-type';
 import { useRecordGettingStartedAction } from '@/store/api/getting-started';
 import { GettingStartedStepRow } from './getting-started-step-row';
-import { useGettingStartedSteps, useStartStep } from './use-getting-started-steps';
+import { PartnerTypeBenefit } from './partner-type-benefit';
+import { useGettingStartedSteps } from './use-getting-started-steps';
+import { useStartStep } from './use-start-step';
 
 /** Keep it mounted while commission is hidden: it renders nothing then, and records that step. */
 export function GettingStartedCard() {
@@ -63,7 +65,7 @@ export function GettingStartedCard() {
       </View>
       <GettingStartedStepRow step={nextStep} onPress={handleStepPress} />
       <Sheet isOpen={isSheetOpen} title={title} onClose={() => setSheetOpen(false)}>
-        <Text color="neutral">{t(`onboarding.types.${partnerType}.benefit`)}</Text>
+        <PartnerTypeBenefit partnerType={partnerType} hasTitle={false} />
         <ListGroup>
           {steps.map((step) => (
             <GettingStartedStepRow key={step.name} step={step} onPress={handleStepPress} />

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Chip } from '@/components/ui/chip';
+import { ChipGroup } from '@/components/ui/chip-group';
 import { FieldError } from '@/components/ui/field';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { radii, spacing } from '@/constants/theme';
+import { radii } from '@/constants/theme';
 import { useZones } from '@/store/api/catalog';
 
 const SKELETON_CHIP_WIDTHS = [84, 140, 72, 110];
@@ -43,7 +43,7 @@ export function ZoneField({ value, error, onChange }: ZoneFieldProps) {
       )}
       {activeZones && (
         <>
-          <View role="radiogroup" aria-label={t('onboarding.zone')} style={styles.chips}>
+          <ChipGroup label={t('onboarding.zone')}>
             {zones.map((zone) => (
               <Chip
                 key={zone}
@@ -53,17 +53,15 @@ export function ZoneField({ value, error, onChange }: ZoneFieldProps) {
                 onPress={() => onChange(zone)}
               />
             ))}
-          </View>
+          </ChipGroup>
           <FieldError error={error} />
-          <Text variant="caption" color="textSecondary">
-            {t('onboarding.zoneHint')}
-          </Text>
+          {!error && (
+            <Text variant="caption" color="textSecondary">
+              {t('onboarding.zoneHint')}
+            </Text>
+          )}
         </>
       )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
-});
