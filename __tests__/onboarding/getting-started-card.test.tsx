@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { type GettingStartedStep, listGettingStartedSteps } from '@domain/getting-started';
 import type { KycState, PartnerType } from '@domain/partner';
 import { GettingStartedCard } from '@/components/onboarding/getting-started-card';
 import { queryClient } from '@/store/query-client';
+import { pressControl } from '../catalog/press-control';
 import { getRequestBodies, mockApi } from '../support/mock-api';
 import { getCurrentRoute, renderScreen } from '../support/render';
 
@@ -32,9 +33,6 @@ async function renderCard({
   await waitFor(() => expect(queryClient.getQueryData(['getting-started'])).toBeDefined());
 }
 
-const pressButton = async (name: RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
-
 describe('GettingStartedCard', () => {
   it.each<[PartnerType, RegExp, string]>([
     ['driver', /Show your QR card/, 'PersonalPage'],
@@ -44,7 +42,7 @@ describe('GettingStartedCard', () => {
     ['sales_team', /Create your team/, 'Team'],
   ])('offers a %s the step %s, which opens %s', async (partnerType, name, routeName) => {
     await renderCard({ partnerType });
-    await pressButton(name);
+    await pressControl(name);
     expect(getCurrentRoute()?.name).toBe(routeName);
   });
 
@@ -60,7 +58,7 @@ describe('GettingStartedCard', () => {
 
   it('records that a concierge hid commission', async () => {
     await renderCard();
-    await pressButton(/Try hiding your commission/);
+    await pressControl(/Try hiding your commission/);
     await waitFor(() =>
       expect(getRequestBodies('post', '/getting-started/actions')).toEqual([
         { action: 'hide_commission' },
@@ -70,19 +68,19 @@ describe('GettingStartedCard', () => {
 
   it('is absent while commission is hidden', async () => {
     await renderCard();
-    await pressButton(/Try hiding your commission/);
-    expect(screen.queryByText('Sell from your desk')).toBeNull();
+    await pressControl(/Try hiding your commission/);
+    expect(screen.queryByText('Sell from your desk')).not.toBeOnTheScreen();
   });
 
   it('is absent after a dismissal', async () => {
     await renderCard();
-    await pressButton(/Dismiss/);
+    await pressControl(/Dismiss/);
     await waitFor(() => expect(queryClient.isMutating()).toBe(0));
-    expect(screen.queryByText('Sell from your desk')).toBeNull();
+    expect(screen.queryByText('Sell from your desk')).not.toBeOnTheScreen();
   });
 
   it('is absent when every step is complete', async () => {
     await renderCard({ completeSteps: listGettingStartedSteps('concierge') });
-    expect(screen.queryByText('Sell from your desk')).toBeNull();
+    expect(screen.queryByText('Sell from your desk')).not.toBeOnTheScreen();
   });
 });

@@ -1,11 +1,12 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressControl } from '../catalog/press-control';
 import { getRequestBodies, mockApi } from '../support/mock-api';
 import { createUser, getCurrentRoute } from '../support/render';
 import { renderApp } from '../support/render-app';
 
 const NEW_ACCOUNT = { name: '', partnerType: null, zone: null, kycState: 'none' } as const;
 
-const pressContinue = () => userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+const pressContinue = () => pressControl('Continue');
 
 async function startOnboarding(zonesStatus = 200) {
   mockApi.onGet('/zones').reply(zonesStatus, { items: ['Cancún', 'Tulum'], nextCursor: null });
@@ -15,13 +16,13 @@ async function startOnboarding(zonesStatus = 200) {
 
 async function openTypeStep() {
   await startOnboarding();
-  await userEvent.press(await screen.findByRole('radio', { name: 'Tulum' }));
+  await pressControl('Tulum', 'radio');
   await pressContinue();
   await screen.findByText('How do you meet travellers?');
 }
 
 async function submitDriverType() {
-  await userEvent.press(screen.getByRole('radio', { name: /Driver or host/ }));
+  await pressControl(/Driver or host/, 'radio');
   await pressContinue();
 }
 
@@ -48,7 +49,7 @@ describe('onboarding', () => {
 
   it('describes what the app does for the chosen type', async () => {
     await openTypeStep();
-    await userEvent.press(screen.getByRole('radio', { name: /Creator/ }));
+    await pressControl(/Creator/, 'radio');
     expect(screen.getByText(/Put your page in your bio/)).toBeOnTheScreen();
   });
 

@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { useFieldContext } from '@/components/form/form-context';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FieldError } from '@/components/ui/field';
-import { ListGroup, ListRow } from '@/components/ui/list-row';
-import { Sheet } from '@/components/ui/sheet';
 import { Column } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { useServices } from '@/services/services';
 import type { KycPhotoName } from '@/store/api/identity';
+import { clearOpenPick, saveOpenPick } from './open-pick';
+import { CameraDeniedSheet, PhotoSourceSheet } from './photo-sheets';
 import { PhotoTile } from './photo-tile';
 import { type PhotoSource, pickPhoto } from './pick-photo';
 
@@ -24,16 +21,19 @@ export function PhotoField({ photoName }: { photoName: KycPhotoName }) {
   const closeSheet = () => setOpenSheet(null);
   const showError = (message: string) => field.setErrorMap({ onSubmit: message });
 
-  async function pickFrom(source: PhotoSource) {
+  async function pickFromSource(source: PhotoSource) {
     closeSheet();
     if (source === 'camera' && !(await requestCameraPermission())) {
       setOpenSheet('permission');
       return;
     }
     setPicking(true);
+    saveOpenPick({ photoName, values: field.form.state.values });
     const result = await pickPhoto(source, photoName);
+    clearOpenPick();
     setPicking(false);
     if (result.status === 'picked') field.handleChange(result.uri);
+    else if (result.status === 'camera_denied') setOpenSheet('permission');
     else if (result.status === 'camera_failed') showError(t('identity.cameraFailed'));
     else if (result.status === 'invalid_image') showError(t('fieldErrors.invalid_image'));
   }
@@ -48,36 +48,16 @@ export function PhotoField({ photoName }: { photoName: KycPhotoName }) {
         onPress={() => setOpenSheet('source')}
       />
       <FieldError error={error} />
-      <Sheet
+      <PhotoSourceSheet
         isOpen={openSheet === 'source'}
-        title={t(`identity.${photoName}.label`)}
+        photoName={photoName}
+        onSelectSource={pickFromSource}
         onClose={closeSheet}
-      >
-        <Text color="neutral">{t(`identity.${photoName}.instructions`)}</Text>
-        <ListGroup>
-          <ListRow
-            icon="camera"
-            title={t('identity.takePhoto')}
-            onPress={() => pickFrom('camera')}
-          />
-          <ListRow
-            icon="images"
-            badgeColor="pink"
-            title={t('identity.choosePhoto')}
-            onPress={() => pickFrom('library')}
-          />
-        </ListGroup>
-      </Sheet>
-      <ConfirmSheet
+      />
+      <CameraDeniedSheet
         isOpen={openSheet === 'permission'}
-        title={t('identity.cameraDeniedTitle')}
-        message={t('identity.cameraDeniedMessage')}
-        confirmLabel={t('identity.openSettings')}
+        onSelectSource={pickFromSource}
         onClose={closeSheet}
-        onConfirm={() => {
-          closeSheet();
-          void Linking.openSettings();
-        }}
       />
     </Column>
   );

@@ -6,10 +6,14 @@ import { reportError } from '@/store/report-error';
 const MAX_PHOTO_SIZE = 2000;
 const JPEG_QUALITY = 0.8;
 
+/** Up to Android 9 the camera also asks for the storage permission, and a refusal has this code. */
+const PERMISSION_ERROR_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
+
 export type PhotoSource = 'camera' | 'library';
 
 type PickResult =
-  { status: 'picked'; uri: string } | { status: 'cancelled' | 'camera_failed' | 'invalid_image' };
+  | { status: 'picked'; uri: string }
+  | { status: 'cancelled' | 'camera_denied' | 'camera_failed' | 'invalid_image' };
 
 /** The server cannot decode HEIC, and a camera's full size would make the upload slow. */
 async function convertToJpeg({ uri, width, height }: ImagePicker.ImagePickerAsset) {
@@ -17,11 +21,15 @@ async function convertToJpeg({ uri, width, height }: ImagePicker.ImagePickerAsse
   if (Math.max(width, height) > MAX_PHOTO_SIZE) {
     context.resize(width > height ? { width: MAX_PHOTO_SIZE } : { height: MAX_PHOTO_SIZE });
   }
-  const image = await context.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  // Both objects hold a native bitmap until they are released or garbage collected.
+  const image = await context.renderAsync().finally(() => context.release());
+  const file = await image
+    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+    .finally(() => image.release());
+  return file.uri;
 }
 
-async function launchPicker(source: PhotoSource, photoName: KycPhotoName) {
+function launchPicker(source: PhotoSource, photoName: KycPhotoName) {
   // The system's photo picker needs no permission.
   if (source === 'library') return ImagePicker.launchImageLibraryAsync({ mediaTypes: 'images' });
   const { front, back } = ImagePicker.CameraType;
@@ -30,12 +38,21 @@ async function launchPicker(source: PhotoSource, photoName: KycPhotoName) {
 
 export async function pickPhoto(source: PhotoSource, photoName: KycPhotoName): Promise<PickResult> {
   try {
-    const result = await launchPicker(source, photoName);
-    const asset = result.assets?.[0];
+    const asset = (await launchPicker(source, photoName)).assets?.[0];
     return asset ? { status: 'picked', uri: await convertToJpeg(asset) } : { status: 'cancelled' };
   } catch (error) {
     if (source === 'library') return { status: 'invalid_image' };
+    if ((error as { code?: string }).code === PERMISSION_ERROR_CODE) {
+      return { status: 'camera_denied' };
+    }
     reportError(error);
     return { status: 'camera_failed' };
   }
+}
+
+/** The JPEG of a pick whose result arrived after Android had destroyed the app's activity. */
+export async function recoverPickedPhoto(): Promise<string | undefined> {
+  const result = await ImagePicker.getPendingResultAsync();
+  const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+  return asset && convertToJpeg(asset);
 }

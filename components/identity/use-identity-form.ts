@@ -1,5 +1,5 @@
 import type { AnyFormApi } from '@tanstack/react-form';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { getCurpBirthDate, parseCurpFormat } from '@domain/identity';
 import { normalizeIdentifier } from '@domain/text';
@@ -11,8 +11,10 @@ import {
 } from '@/components/form/use-app-form';
 import { i18n } from '@/i18n';
 import { type KycSubmission, type KycValues, useSubmitKyc } from '@/store/api/identity';
+import { reportError } from '@/store/report-error';
 import { getFieldErrorMessage } from '@/utils/error-message';
 import { playSuccessHaptic } from '@/utils/haptics';
+import { restoreOpenPick } from './open-pick';
 
 const FIELD_ORDER = ['legalName', 'birthDate', 'curp', 'rfc', 'idPhoto', 'selfie', 'hasConsented'];
 
@@ -64,5 +66,9 @@ export function useIdentityForm(rejectedSubmission?: KycSubmission) {
       }
     },
   });
+  useEffect(() => {
+    restoreOpenPick(form).catch(reportError);
+  }, [form]);
+
   return { form, scrollRef, isPending, uploadProgress };
 }
