@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { PayoutAccountScreen } from '@/app/payout-profile/payout-account-screen';
 import { TaxDataScreen } from '@/app/payout-profile/tax-data-screen';
 import type { PayoutProfile } from '@/store/api/payout-profile';
+import { pressControl } from '../catalog/press-control';
 import { getRequestBodies, mockApi } from '../support/mock-api';
 import { renderScreen } from '../support/render';
 
@@ -21,9 +22,6 @@ const EMPTY_PROFILE: PayoutProfile = {
 function mockProfile(overrides: Partial<PayoutProfile> = {}) {
   mockApi.onGet('/payout-profile').reply(200, { ...EMPTY_PROFILE, ...overrides });
 }
-
-const pressButton = (name: string | RegExp) =>
-  userEvent.press(screen.getByRole('button', { name }));
 
 describe('the payout account', () => {
   async function typeClabe(text: string) {
@@ -49,7 +47,7 @@ describe('the payout account', () => {
     ['012691458812777199', /One of the digits is wrong/],
   ])('explains what is wrong with %s', async (text, expectedMessage) => {
     await typeClabe(text);
-    await pressButton('Save account');
+    await pressControl('Save account');
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
 
@@ -58,7 +56,7 @@ describe('the payout account', () => {
     mockApi.onPut('/payout-profile').replyOnce(200, { ...EMPTY_PROFILE, clabe: CLABE });
     mockApi.onPost(/^\/auth\/reauthentication/).reply(204);
     await typeClabe(CLABE);
-    await pressButton('Save account');
+    await pressControl('Save account');
     fireEvent.changeText(await screen.findByLabelText('Six-digit code'), '482913');
     await screen.findByText('Account saved');
     expect(getRequestBodies('put', '/payout-profile')).toEqual([
@@ -99,14 +97,14 @@ describe('tax data', () => {
 
   it("lists only company regimes for a company's RFC", async () => {
     fireEvent.changeText(await renderTaxData(), 'HCO150622AB1');
-    await pressButton(/^Tax regime/);
+    await pressControl(/^Tax regime/);
     expect(await screen.findByRole('radio', { name: /Code 601/ })).toBeOnTheScreen();
-    expect(screen.queryByRole('radio', { name: /Code 612/ })).toBeNull();
+    expect(screen.queryByRole('radio', { name: /Code 612/ })).not.toBeOnTheScreen();
   });
 
   it('refuses a regime that does not fit the RFC', async () => {
     fireEvent.changeText(await renderTaxData(TAX_DATA_WITHOUT_RFC), 'HCO150622AB1');
-    await pressButton('Save tax data');
+    await pressControl('Save tax data');
     expect(await screen.findByText(/doesn’t apply to your kind of RFC/)).toBeOnTheScreen();
   });
 
@@ -116,7 +114,7 @@ describe('tax data', () => {
       await renderTaxData({ ...TAX_DATA_WITHOUT_RFC, clabe: CLABE }),
       'RIGV920314K73',
     );
-    await pressButton('Save tax data');
+    await pressControl('Save tax data');
     await screen.findByText('Tax data saved');
     expect(getRequestBodies('put', '/payout-profile')).toEqual([
       { ...TAX_DATA_WITHOUT_RFC, rfc: 'RIGV920314K73' },

@@ -1,18 +1,15 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import { DisplayNameScreen } from '@/app/personal-page/display-name-screen';
 import { PersonalPageScreen } from '@/app/personal-page/personal-page-screen';
+import { pressControl } from '../catalog/press-control';
 import { getRequestBodies, mockApi } from '../support/mock-api';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { mockPersonalPage, PAGE } from './fixtures';
 
 const findQrCode = () => screen.findByRole('img', { name: 'QR code of your page' });
 const getRecordedActions = () => getRequestBodies('post', '/getting-started/actions');
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderCard() {
   mockPersonalPage();
@@ -42,20 +39,20 @@ describe('the QR card', () => {
 describe('the actions', () => {
   it('shares the link', async () => {
     const { services } = await renderCard();
-    await pressButton('Share my page');
+    await pressControl('Share my page');
     expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining(PAGE.url));
   });
 
   it('copies the bare link', async () => {
     await renderCard();
-    await pressButton('Copy link');
+    await pressControl('Copy link');
     await screen.findByText('Link copied');
     expect(setStringAsync).toHaveBeenCalledWith(PAGE.url);
   });
 
   it.each(['Share my page', 'Copy link'])('completes the sharing step with %s', async (name) => {
     await renderCard();
-    await pressButton(name);
+    await pressControl(name);
     await waitFor(() => expect(getRecordedActions()).toContainEqual({ action: 'share_page' }));
   });
 
@@ -64,14 +61,14 @@ describe('the actions', () => {
     ['Print my QR card', PAGE.cardUrl],
   ])("%s opens the browser in the app's language", async (name, url) => {
     await renderCard();
-    await pressButton(name);
+    await pressControl(name);
     expect(openBrowserAsync).toHaveBeenCalledWith(`${url}?lang=en`);
   });
 
   it('opens no browser offline', async () => {
     await renderCard();
     setOnline(false);
-    await pressButton('Print my QR card');
+    await pressControl('Print my QR card');
     expect(openBrowserAsync).not.toHaveBeenCalled();
   });
 });
@@ -79,15 +76,15 @@ describe('the actions', () => {
 describe('turning the page off and on', () => {
   it('turns it off after a confirmation', async () => {
     await renderCard();
-    await pressButton('Turn off my page');
-    await pressButton('Turn off');
+    await pressControl('Turn off my page');
+    await pressControl('Turn off');
     expect(await screen.findByText('Your page is off')).toBeOnTheScreen();
   });
 
   it('shows the card once it is on again', async () => {
     mockPersonalPage({ isEnabled: false });
     await renderScreen(PersonalPageScreen);
-    await pressButton('Turn on my page');
+    await pressControl('Turn on my page');
     expect(await findQrCode()).toBeOnTheScreen();
   });
 });
@@ -95,7 +92,7 @@ describe('turning the page off and on', () => {
 describe('without a page', () => {
   it('leads an unverified partner to verification', async () => {
     await renderScreen(PersonalPageScreen, { me: { kycState: 'none' }, routeNames: ['Identity'] });
-    await pressButton('Verify my identity');
+    await pressControl('Verify my identity');
     expect(getCurrentRoute()?.name).toBe('Identity');
   });
 
@@ -108,7 +105,7 @@ describe('without a page', () => {
     mockApi.onGet('/personal-page').replyOnce(500, { code: 'internal_error' });
     await renderScreen(PersonalPageScreen);
     mockPersonalPage();
-    await pressButton('Try again');
+    await pressControl('Try again');
     expect(await findQrCode()).toBeOnTheScreen();
   });
 });
@@ -117,7 +114,7 @@ describe('the display name', () => {
   async function saveName(displayName: string) {
     await renderScreen(DisplayNameScreen, { params: { displayName: 'Valeria' } });
     fireEvent.changeText(screen.getByLabelText('Display name'), displayName);
-    await pressButton('Save');
+    await pressControl('Save');
   }
 
   it('is saved', async () => {

@@ -32,7 +32,7 @@ export function SuspendedNotice() {
       title={t('personalPage.suspendedTitle')}
       message={t('personalPage.suspendedMessage')}
       action={{
-        label: t('personalPage.contactSupport'),
+        label: t('help.contactSupport'),
         icon: 'logo-whatsapp',
         onPress: () => contactSupport(t('personalPage.supportMessage')),
       }}
