@@ -10,6 +10,7 @@ import {
   postTestKycDecision,
 } from '../../server/test/support/identity-factories.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { enlargeText } from '../support/large-text.ts';
 import {
   addPhotosAndConsent,
   choosePhoto,
@@ -74,6 +75,28 @@ test('the three steps', async ({ app, server, capture }) => {
   await app.breakRoute('/kyc', 'pending');
   await submitButton.click();
   await capture('identity-uploading');
+});
+
+test('the three steps with large text', async ({ app, server, capture }) => {
+  for (const zone of ZONES) await createTestProduct(server, { zone });
+  await app.open();
+  await signInWithEmail(app, server, 'valeria@example.com');
+  const continueButton = app.getButton(app.translate('common.continue'));
+  await app.getInput(app.translate('onboarding.name')).fill('Valeria Ríos');
+  await app.page.getByRole('radio', { name: 'Cancún' }).click();
+  await enlargeText(app.page);
+  await capture('onboarding-1-large-text');
+
+  await continueButton.click();
+  await app.getText(app.translate('onboarding.types.driver.title')).click();
+  await enlargeText(app.page);
+  await capture('onboarding-2-large-text');
+
+  await continueButton.click();
+  await app.page.getByRole('checkbox').waitFor();
+  await enlargeText(app.page);
+  await app.page.getByRole('checkbox').scrollIntoViewIfNeeded();
+  await capture('identity-form-large-text');
 });
 
 test.describe('with every permission denied', () => {

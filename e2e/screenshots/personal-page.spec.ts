@@ -1,6 +1,7 @@
 import { createTestPartner } from '../../server/test/support/factories.ts';
 import { createTestPage } from '../../server/test/support/partner-page-factories.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { enlargeText } from '../support/large-text.ts';
 
 test('the QR card and its settings', async ({ app, server, capture }) => {
   const { partner } = await createTestPage(server, { locale: app.locale, partnerType: 'driver' });
@@ -41,6 +42,25 @@ test('the QR card and its settings', async ({ app, server, capture }) => {
   await app.getButton(new RegExp(`^${app.translate('personalPage.turnOffConfirm')}$`)).click();
   await expect(app.getText(app.translate('personalPage.offTitle'))).toBeVisible();
   await capture('personal-page-off');
+});
+
+test('large text', async ({ app, server, capture }) => {
+  const { partner } = await createTestPage(server, { locale: app.locale });
+  const displayName = 'María Guadalupe · Traslados del Caribe';
+  await partner.api.patch('/personal-page').send({ displayName }).expect(200);
+  await app.open(partner);
+  await app.navigate('PersonalPage');
+  const turnOffButton = app.getButton(app.translate('personalPage.turnOff'));
+  await turnOffButton.waitFor();
+  await enlargeText(app.page);
+  await capture('personal-page-card-large-text');
+  await turnOffButton.scrollIntoViewIfNeeded();
+  await capture('personal-page-settings-large-text');
+
+  await turnOffButton.click();
+  await app.getText(app.translate('personalPage.turnOffTitle')).waitFor();
+  await enlargeText(app.page);
+  await capture('personal-page-turn-off-large-text');
 });
 
 test('before the page has loaded', async ({ app, server, capture }) => {

@@ -100,6 +100,9 @@ test('account deletion', async ({ app, server, capture }) => {
   await app.navigate('DeleteAccount');
   await app.getText(app.translate('accountDeletion.readyTitle')).waitFor();
   await capture('deletion-ready');
+  await app.setOffline(true);
+  await capture('deletion-offline');
+  await app.setOffline(false);
   await app.getButton(app.translate('accountDeletion.action')).click();
   await capture('deletion-confirmation');
   await app.getButton(app.translate('accountDeletion.confirm')).click();
