@@ -53,6 +53,9 @@ describe('GET /sales', () => {
   it.each([
     ['a name without its accent', () => 'BELTRAN ana'],
     ['a phone number', () => '998 123 4567'],
+    ['a phone number with parentheses', () => '+52 (998) 123-4567'],
+    ['a phone number with dots', () => '998.123.4567'],
+    ['the code after a number sign', (code) => `#${code}`],
     ['the code', (code) => code],
     ['the code with its dash', (code) => `${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase()],
   ])('finds a sale by %s', async (_description, buildQuery) => {
@@ -132,9 +135,9 @@ describe('in a team', () => {
 
   it("hides from the owner a member's sale from before the team", async () => {
     const { owner } = await createTestTeam(server);
-    const newcomer = await createTestPartner(server);
-    const sale = await createTestSale(server, newcomer);
-    await addTestMember(owner, newcomer, 10);
+    const newMember = await createTestPartner(server);
+    const sale = await createTestSale(server, newMember);
+    await addTestMember(owner, newMember, 10);
     expect(await listSaleIds(owner, { scope: 'team' })).toEqual([]);
     expect((await owner.api.get(`/sales/${sale.id}`)).status).toBe(404);
   });
@@ -142,10 +145,10 @@ describe('in a team', () => {
   it("hides from a member the team's sales from before they joined", async () => {
     const { owner } = await createTestTeam(server);
     const sale = await createTestSale(server, owner);
-    const newcomer = await createTestPartner(server);
-    await addTestMember(owner, newcomer, 10);
-    expect(await listSaleIds(newcomer, { scope: 'team' })).toEqual([]);
-    expect((await newcomer.api.get(`/sales/${sale.id}`)).status).toBe(404);
+    const newMember = await createTestPartner(server);
+    await addTestMember(owner, newMember, 10);
+    expect(await listSaleIds(newMember, { scope: 'team' })).toEqual([]);
+    expect((await newMember.api.get(`/sales/${sale.id}`)).status).toBe(404);
   });
 
   it("shows a member only the code, product, date, state and own share of a teammate's sale", async () => {

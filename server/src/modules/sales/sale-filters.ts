@@ -2,16 +2,12 @@ import { and, type Column, eq, gt, lte, or, type SQL } from 'drizzle-orm';
 import { matchSearchTerms } from '../../db/query-helpers.ts';
 import { type Sale, sales } from '../../db/schema/sales.ts';
 import type { SaleState } from '../../domain/sale-state.ts';
-import { normalizeSearchText } from '../../domain/text.ts';
-
-// People type a booking code with or without its dash, so neither side of a search keeps dashes.
-const removeDashes = (text: string) => text.replace(/[-\u2010-\u2015]/g, '');
+import { normalizeSaleSearchText } from '../../domain/sale-search.ts';
 
 export function buildSaleSearchText(
   sale: Pick<Sale, 'code' | 'customerName' | 'customerPhone'>,
 ): string {
-  const text = `${sale.code} ${sale.customerName} ${sale.customerPhone}`;
-  return removeDashes(normalizeSearchText(text));
+  return normalizeSaleSearchText(`${sale.code} ${sale.customerName} ${sale.customerPhone}`);
 }
 
 /** Matches the booking code and the customer's name and phone, unless `searchText` narrows them. */
@@ -19,7 +15,7 @@ export function matchSaleSearch(
   query = '',
   searchText: Column | SQL = sales.searchText,
 ): SQL | undefined {
-  return matchSearchTerms(searchText, removeDashes(query));
+  return matchSearchTerms(searchText, normalizeSaleSearchText(query));
 }
 
 /** Unpaid sales past `expiresAt` whose expiry is not stored yet. */
