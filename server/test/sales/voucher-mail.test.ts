@@ -1,6 +1,7 @@
 import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { vouchers } from '../../src/db/schema/sales.ts';
 import { HOUR_MS } from '../../src/domain/calendar.ts';
 import { deliverVoucher } from '../../src/modules/sales/deliver-voucher.ts';
 import { refundTestSale } from '../support/check-in-factories.ts';
@@ -85,6 +86,15 @@ describe('the voucher mail', () => {
     server.clock.advance(HOUR_MS);
     await runReconciliation(server);
     expect(inbox.getMails(sale.customerEmail)).toHaveLength(1);
+  });
+
+  it('is left to the next reconciliation while another transaction changes its voucher', async () => {
+    await createPaidSale();
+    server.clock.advance(HOUR_MS);
+    await server.db.transaction(async (tx) => {
+      await tx.select().from(vouchers).for('no key update');
+      await expect(server.runScheduledTask('reconcile_payments')).resolves.toBeUndefined();
+    });
   });
 });
 

@@ -1,4 +1,4 @@
-import { and, eq, gte, isNull, lte } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lte } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { refunds, sales, vouchers } from '../../db/schema/sales.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -9,26 +9,31 @@ import { completeRefundJob, deliverVoucherJob, syncPaymentJob } from './jobs.ts'
 const MAX_INTENTS_PER_RUN = 5000;
 
 /**
- * A pending voucher waits out the job that may be mailing it. A failed one waits longer, because
+ * A pending voucher waits for the job that may be mailing it. A failed one waits longer, because
  * enqueueing it again restarts the backoff of its retries.
  */
 const VOUCHER_REQUEUE_DELAYS_MS = { pending: 10 * MINUTE_MS, failed: 6 * HOUR_MS };
 
 function requeueVouchers(db: Database, deliveryState: 'pending' | 'failed', now: Date) {
   return db.transaction(async (tx) => {
-    const unsentVouchers = await tx
-      .update(vouchers)
-      .set({ queuedAt: now })
-      .from(sales)
+    const staleVoucherIds = tx
+      .select({ id: vouchers.id })
+      .from(vouchers)
+      .innerJoin(sales, eq(sales.id, vouchers.saleId))
       .where(
         and(
           eq(vouchers.deliveryState, deliveryState),
           lte(vouchers.queuedAt, addMilliseconds(now, -VOUCHER_REQUEUE_DELAYS_MS[deliveryState])),
-          eq(sales.id, vouchers.saleId),
           eq(sales.state, 'paid'),
           gte(sales.date, toCancunDate(now)),
         ),
       )
+      // Closing a departure locks several vouchers in another order, so waiting could deadlock.
+      .for('no key update', { of: vouchers, skipLocked: true });
+    const unsentVouchers = await tx
+      .update(vouchers)
+      .set({ queuedAt: now })
+      .where(inArray(vouchers.id, staleVoucherIds))
       .returning({ saleId: vouchers.saleId });
     await enqueueJobs(tx, deliverVoucherJob, unsentVouchers);
   });
