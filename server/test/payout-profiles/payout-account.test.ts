@@ -125,8 +125,8 @@ describe('the CLABE mail', () => {
     await server.runJobs();
     expect(getMailTexts(partner)).toEqual(
       expect.arrayContaining([
-        expect.stringContaining(`···· ${BBVA_CLABE.slice(-4)} (BBVA)`),
-        expect.stringContaining(`···· ${BANORTE_CLABE.slice(-4)} (Banorte)`),
+        expect.stringContaining(`····\u00a0${BBVA_CLABE.slice(-4)} (BBVA)`),
+        expect.stringContaining(`····\u00a0${BANORTE_CLABE.slice(-4)} (Banorte)`),
       ]),
     );
   });

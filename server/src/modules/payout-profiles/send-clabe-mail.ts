@@ -29,9 +29,9 @@ export async function sendClabeMail(
       locale: row.locale,
       title: text.clabeSavedTitle,
       paragraphs: [
-        text.clabeSavedAccount(`···· ${lastDigits}${bankName ? ` (${bankName})` : ''}`),
+        text.clabeSavedAccount(`····\u00a0${lastDigits}${bankName ? ` (${bankName})` : ''}`),
         text.clabeSavedTime(date, toCancunTime(createdAt)),
-        text.clabeSavedWarning(formatSupportPhone(config)),
+        text.clabeSavedWarning(formatSupportPhone(config).replaceAll(' ', '\u00a0')),
       ],
     }),
   );

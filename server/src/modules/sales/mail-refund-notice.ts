@@ -37,7 +37,8 @@ export async function mailRefundNotice(
       locale,
       title,
       subject: `${title} · ${code}`,
-      paragraphs: [`${productName} · ${longDate} · ${code}`, message, mailFooter],
+      paragraphs: [`${productName} · ${longDate} · ${code}`, message],
+      footer: mailFooter,
       action: { label: text.contactSupport, url: supportUrl },
     }),
   );

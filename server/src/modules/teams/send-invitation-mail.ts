@@ -43,8 +43,8 @@ export async function sendInvitationMail(
         text.invitationOffer(splitPercent),
         text.invitationPooling(formatMoney(EXAMPLE_COMMISSION_MXN), formatMoney(exampleShareMxn)),
         text.invitationInstructions(email),
-        text.invitationWarning,
       ],
+      footer: text.invitationWarning,
     }),
   );
 }
