@@ -39,8 +39,9 @@ export class CallbackSender {
     await Promise.all(this.delayedIntentIds.splice(0).map((intentId) => this.send(intentId)));
   }
 
+  /** Also waits for a retry that starts meanwhile. */
   async waitUntilIdle(): Promise<void> {
-    await Promise.all(this.attempts);
+    while (this.attempts.size > 0) await Promise.all(this.attempts);
   }
 
   async reset(): Promise<void> {

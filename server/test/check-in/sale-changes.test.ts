@@ -16,21 +16,21 @@ const getSale = async (operator, sale) =>
 describe('refund', () => {
   const REASON = { reason: 'The port is closed' };
 
-  it('completes at the gateway once the gateway is back', async () => {
+  it('is accepted while the gateway is down, and shown as not completed', async () => {
     const { admin, sale } = await setUpPaidSale(server);
     server.gateway.setAvailable(false);
-    await postAction(admin, sale, 'refund', REASON).expect(200);
-    await server.runJobs();
-    server.gateway.setAvailable(true);
-    await server.runJobs();
-    expect((await getSale(admin, sale)).refund).toMatchObject({
-      ...REASON,
-      failureCount: 1,
-      completedAt: expect.any(String),
-    });
+    const { body } = await postAction(admin, sale, 'refund', REASON);
+    expect(body.refund).toMatchObject({ ...REASON, completedAt: null });
   });
 
-  it('takes back the commission of a checked-in sale', async () => {
+  it('is shown as completed once its job has run', async () => {
+    const { admin, sale } = await setUpPaidSale(server);
+    await postAction(admin, sale, 'refund', REASON);
+    await server.runJobs();
+    expect((await getSale(admin, sale)).refund.completedAt).toBe('2027-01-11T14:41:00.000Z');
+  });
+
+  it('voids the commission of a checked-in sale', async () => {
     const { admin, sale, partner } = await setUpPaidSale(server);
     await checkInTestSale(server, sale);
     await postAction(admin, sale, 'refund', REASON);

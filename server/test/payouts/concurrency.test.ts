@@ -5,6 +5,7 @@ import { sumAmounts } from '../../src/domain/payout.ts';
 import { getOwedAmount } from '../../src/modules/payouts/get-owed-amount.ts';
 import { refundTestSale } from '../support/check-in-factories.ts';
 import { createTestOperator } from '../support/factories.ts';
+import { runContended } from '../support/lock-helpers.ts';
 import {
   createPartnerWithClabe,
   earnTestCommission,
@@ -28,26 +29,15 @@ function buildRefund(sale: { id: string }): AdminRequest {
   return [`/operator/sales/${sale.id}/refund`, { reason: 'Chargeback' }];
 }
 
-async function countBlockedConnections(): Promise<number> {
-  const { rows } = await server.db.execute(sql`
-    select pid from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`);
-  return rows.length;
-}
-
 /** Blocks writes to `payouts` until every request waits on a lock, so that all of them overlap. */
 async function postConcurrently(requests: AdminRequest[]) {
   const admin = await createTestOperator(server);
-  const pendingResponses = await server.db.transaction(async (tx) => {
-    await tx.execute(sql`lock table ${payouts} in share mode`);
-    const startedRequests = [];
-    for (const [path, body] of requests) {
-      startedRequests.push(Promise.resolve(admin.api.post(path).send(body)));
-      await expect.poll(countBlockedConnections, { timeout: 10_000 }).toBe(startedRequests.length);
-    }
-    return startedRequests;
-  });
-  return Promise.all(pendingResponses);
+  const postRequest = ([path, body]: AdminRequest) => admin.api.post(path).send(body);
+  return runContended(
+    server,
+    (tx) => tx.execute(sql`lock table ${payouts} in share mode`),
+    requests.map((request) => () => postRequest(request)),
+  );
 }
 
 async function createPartnerWithTwoSales() {

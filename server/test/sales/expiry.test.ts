@@ -158,9 +158,9 @@ describe('a capture 10 seconds before expiry', () => {
     const { id: productId } = await createTestProduct(server, { slotCapacity: 2 });
     const sale = await captureAroundExpiry(-10_000, { productId });
     await expireWhileGatewayIsDown();
-    const rival = await createOpenedSale(server, { productId, date: sale.date });
+    const otherBooking = await createOpenedSale(server, { productId, date: sale.date });
     await gateway.callbacks.release();
-    await rival.partner.api.post(`/sales/${rival.sale.id}/cancel`).expect(200);
+    await otherBooking.partner.api.post(`/sales/${otherBooking.sale.id}/cancel`).expect(200);
     await fetch(`${sale.paymentLinkUrl}/return`);
     await server.runJobs();
     expect(await readPaymentStatus(server, sale)).toEqual(REFUNDED_LATE_CAPTURE);

@@ -91,8 +91,8 @@ describe('transferring ownership', () => {
 
   it('answers 404 for a partner outside the team', async () => {
     const { owner } = await createTestTeam(server);
-    const outsider = await createTestPartner(server);
-    expect((await owner.api.put('/team/owner').send({ userId: outsider.id })).status).toBe(404);
+    const otherPartner = await createTestPartner(server);
+    expect((await owner.api.put('/team/owner').send({ userId: otherPartner.id })).status).toBe(404);
   });
 });
 

@@ -176,9 +176,11 @@ describe('answering', () => {
 
   it("answers 404 for another address's invitation and for an unknown id", async () => {
     const { invitationPath } = await createInvitedTeam();
-    const outsider = await createTestPartner(server);
-    expect((await outsider.api.post(`${invitationPath}/accept`)).status).toBe(404);
-    expect((await outsider.api.post(`/team/invitations/${randomUUID()}/accept`)).status).toBe(404);
+    const otherPartner = await createTestPartner(server);
+    expect((await otherPartner.api.post(`${invitationPath}/accept`)).status).toBe(404);
+    expect((await otherPartner.api.post(`/team/invitations/${randomUUID()}/accept`)).status).toBe(
+      404,
+    );
   });
 
   it('tells the owner of a declined invitation', async () => {

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { commissionShares } from '../../src/db/schema/payouts.ts';
 import { createTestPartner, createTestProduct } from '../support/factories.ts';
+import { runContended } from '../support/lock-helpers.ts';
 import { createTestSale } from '../support/sale-factories.ts';
 import {
   createTestTeam,
@@ -57,30 +58,16 @@ async function getSaleSplits(sale: { id: string }) {
   return Object.fromEntries(shares.map((share) => [share.userId, share.percent]));
 }
 
-async function countLockWaiters(): Promise<number> {
-  const { rows } = await server.dependencies.pool.query(`
-    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`);
-  return rows.length;
-}
-
 /**
  * Suspends the first request at its write to `tableName`, in the middle of its transaction, until
  * the second request waits for a lock too. Fails when the second request does not wait.
  */
-async function interleaveRequests<First, Second>(
-  tableName: string,
-  sendFirst: () => PromiseLike<First>,
-  sendSecond: () => PromiseLike<Second>,
-) {
-  const pendingResults = await server.db.transaction(async (tx) => {
-    await tx.execute(sql`lock table ${sql.identifier(tableName)} in exclusive mode`);
-    const firstResult = Promise.resolve(sendFirst());
-    await expect.poll(countLockWaiters, { timeout: 5_000 }).toBe(1);
-    const secondResult = Promise.resolve(sendSecond());
-    await expect.poll(countLockWaiters, { timeout: 5_000 }).toBe(2);
-    return [firstResult, secondResult] as const;
-  });
-  return Promise.all(pendingResults);
+function interleaveRequests(tableName: string, ...requests: (() => PromiseLike<unknown>)[]) {
+  return runContended(
+    server,
+    (tx) => tx.execute(sql`lock table ${sql.identifier(tableName)} in exclusive mode`),
+    requests,
+  );
 }
 
 describe.each(CHANGES)('$name racing a sale', ({ sendChange, getExpectedSplits }) => {

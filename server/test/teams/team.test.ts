@@ -89,11 +89,11 @@ describe('splits', () => {
 
   it('refuses splits that include a partner outside the team', async () => {
     const { owner, member } = await createTestTeam(server);
-    const outsider = await createTestPartner(server);
+    const otherPartner = await createTestPartner(server);
     const response = await putTestSplits(owner, {
       [owner.id]: 50,
       [member.id]: 30,
-      [outsider.id]: 20,
+      [otherPartner.id]: 20,
     });
     expect(response.body.fieldErrors).toMatchObject([{ code: 'members_mismatch' }]);
   });
