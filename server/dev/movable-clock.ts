@@ -1,7 +1,7 @@
 import type { Clock } from '../src/adapters/clock.ts';
 import { addMilliseconds } from '../src/domain/calendar.ts';
 
-/** Stands still until it is moved. */
+/** Returns the same time until `setTime` or `advance` changes it. */
 export class MovableClock implements Clock {
   constructor(private time: Date) {}
 

@@ -34,7 +34,7 @@ export function createApiRouter(intents: IntentRegistry, secret: string, publicU
       const input = parseInput(intentRequestSchema, { ...request.body, idempotencyKey });
       const existing = intents.list().find((intent) => intent.idempotencyKey === idempotencyKey);
       const id = existing?.id ?? `pi_${generateToken()}`;
-      if (!existing) await intents.add({ ...input, id, state: 'pending', capturedAt: null });
+      if (!existing) await intents.save({ ...input, id, state: 'pending', capturedAt: null });
       response.json(describeIntent(id));
     })
     .get('/:id', (request, response) => {

@@ -13,7 +13,7 @@ export interface IntentRegistry {
   list(): FakeIntent[];
   /** Throws a 404 for an unknown `intentId`. */
   get(intentId: string): FakeIntent;
-  add(intent: FakeIntent): Promise<void>;
+  save(intent: FakeIntent): Promise<void>;
   /** Moves the intent to `state` and posts the callback, unless its current state forbids that. */
   changeState(intentId: string, state: Exclude<FakeIntent['state'], 'pending'>): Promise<void>;
 }

@@ -38,7 +38,7 @@ export async function startFakeGateway(options: FakeGatewayOptions) {
       if (!intent) throw createNotFoundError('Intent');
       return intent;
     },
-    async add(intent) {
+    async save(intent) {
       intentsById.set(intent.id, intent);
       await store?.save(intent);
     },
@@ -46,7 +46,7 @@ export async function startFakeGateway(options: FakeGatewayOptions) {
       const intent = intents.get(intentId);
       if (intent.state !== PREVIOUS_STATES[state]) return;
       const capturedAt = state === 'succeeded' ? clock.getTime().toISOString() : intent.capturedAt;
-      await intents.add({ ...intent, state, capturedAt });
+      await intents.save({ ...intent, state, capturedAt });
       callbacks.announceChange(intentId);
     },
   };
@@ -73,7 +73,7 @@ export async function startFakeGateway(options: FakeGatewayOptions) {
     },
     /** Writes any fields, without a callback. */
     overwriteIntent: (intentId: string, changes: Partial<FakeIntent>) =>
-      intents.add({ ...intents.get(intentId), ...changes }),
+      intents.save({ ...intents.get(intentId), ...changes }),
     /** While unavailable, every request gets a 503. */
     setAvailable(value: boolean) {
       isAvailable = value;

@@ -35,7 +35,7 @@ async function subtractFromPayout(
 }
 
 /**
- * Takes back a refunded sale's commission. An exported share stays in its payout and gets a
+ * Voids a refunded sale's commission. An exported share stays in its payout and gets a
  * negative adjustment; any other share stops being earned. The caller holds the sale's row lock.
  */
 export async function voidShares(

@@ -22,7 +22,7 @@ import { markSalePaid } from './mark-sale-paid.ts';
 
 const PAID_RECONCILIATION_DAY_COUNT = 30;
 
-/** An expired sale gave up its seats, so it is honoured only if it could still be booked. */
+/** An expired sale released its seats, so it is reinstated only if it could still be booked. */
 async function canReinstateSale(tx: Database, sale: Sale, now: Date): Promise<boolean> {
   const { date, slot } = sale;
   if (toInstant(date, slot) <= now) return false;

@@ -6,7 +6,7 @@ import { lockSale } from './lock-sale.ts';
 import { readOwnSale } from './read-sale.ts';
 import { trySyncPayment } from './sync-payment.ts';
 
-/** Cancels the seller's unpaid sale. Repeating it succeeds, so a lost response costs nothing. */
+/** Cancels the seller's unpaid sale. Idempotent, so a lost response can be retried. */
 export async function cancelSale(
   dependencies: Dependencies,
   sellerId: string,

@@ -3,18 +3,18 @@ import { refunds, sales } from '../../db/schema/sales.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { applyIntent } from './apply-intent.ts';
 
-/** Carries out a refund decision at the gateway. Throws until the gateway confirms it. */
+/** Executes a refund decision at the gateway. Throws until the gateway confirms it. */
 export async function completeRefund(dependencies: Dependencies, saleId: string): Promise<void> {
   const { db, paymentGateway } = dependencies;
-  const [unfinished] = await db
+  const [pendingRefund] = await db
     .select({ paymentIntentId: sales.paymentIntentId })
     .from(refunds)
     .innerJoin(sales, eq(sales.id, refunds.saleId))
     .where(and(eq(refunds.saleId, saleId), isNull(refunds.completedAt)));
-  if (!unfinished?.paymentIntentId) return;
+  if (!pendingRefund?.paymentIntentId) return;
 
   try {
-    const intent = await paymentGateway.refundIntent(unfinished.paymentIntentId);
+    const intent = await paymentGateway.refundIntent(pendingRefund.paymentIntentId);
     if (intent.state !== 'refunded') {
       throw new Error(`Intent ${intent.id} is ${intent.state} after refund`);
     }

@@ -12,7 +12,7 @@ export async function syncPayment(dependencies: Dependencies, saleId: string): P
   return applyIntent(dependencies, saleId, intent);
 }
 
-/** For callers that go on while the gateway is down, when it returns `sale` unchanged. */
+/** Like `syncPayment`, but returns `sale` unchanged when the gateway fails. */
 export async function trySyncPayment(dependencies: Dependencies, sale: Sale): Promise<Sale> {
   try {
     return await syncPayment(dependencies, sale.id);

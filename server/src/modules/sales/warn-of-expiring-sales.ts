@@ -1,4 +1,4 @@
-import { and, isNull, lte, eq } from 'drizzle-orm';
+import { and, eq, isNull, lte } from 'drizzle-orm';
 import { sales } from '../../db/schema/sales.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { addMilliseconds, HOUR_MS, toCancunTime } from '../../domain/calendar.ts';
