@@ -1,9 +1,14 @@
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { createApp } from '../../src/create-app.ts';
-import { HOUR_MS } from '../../src/domain/calendar.ts';
+import { consoleSessions } from '../../src/db/schema/operators.ts';
+import { HOUR_MS, MINUTE_MS } from '../../src/domain/calendar.ts';
 import { saveOperator } from '../../src/modules/operators/save-operator.ts';
-import { createConsoleClient, createTestConsole } from '../support/console-client.ts';
+import {
+  createConsoleClient,
+  createTestConsole,
+  readFieldErrors,
+} from '../support/console-client.ts';
 import { createApiClient, createTestOperator } from '../support/factories.ts';
 import { useTestServer } from '../support/use-test-server.ts';
 
@@ -12,6 +17,7 @@ const server = await useTestServer();
 /** Returns the path of the page that takes the code. */
 async function requestCode(client, email, signInPath = '/sign-in') {
   const { headers } = await client.submit(signInPath, { email });
+  await server.runJobs();
   return headers.location.replace('/console', '');
 }
 
@@ -61,13 +67,59 @@ describe('console sign-in', () => {
     expect(server.inbox.getMails('stranger@example.com')).toEqual([]);
   });
 
+  it("answers an operator's request before any mail is sent", async () => {
+    const { email } = await createTestOperator(server);
+    await createConsoleClient(server).submit('/sign-in', { email });
+    expect(server.inbox.getMails(email)).toEqual([]);
+  });
+
+  it('answers a known and an unknown address alike while SMTP is down', async () => {
+    const { email } = await createTestOperator(server);
+    server.inbox.setAvailable(false);
+    const client = createConsoleClient(server);
+    const knownResponse = await client.submit('/sign-in', { email });
+    const unknownResponse = await client.submit('/sign-in', { email: 'stranger@example.com' });
+    expect([knownResponse.status, unknownResponse.status]).toEqual([303, 303]);
+  });
+
+  it('enqueues the same job, without the address or the code, for any address', async () => {
+    const { email } = await createTestOperator(server);
+    const client = createConsoleClient(server);
+    await client.submit('/sign-in', { email });
+    await client.submit('/sign-in', { email: 'stranger@example.com' });
+    const { rows } = await server.dependencies.pool.query(
+      'select payload from graphile_worker._private_jobs',
+    );
+    const expectedJob = { payload: { codeId: expect.any(String), locale: 'en' } };
+    expect(rows).toEqual([expectedJob, expectedJob]);
+  });
+
+  it('mails a valid code once SMTP is back', async () => {
+    const { email } = await createTestOperator(server);
+    const client = createConsoleClient(server);
+    server.inbox.setAvailable(false);
+    const codePath = await requestCode(client, email);
+    server.inbox.setAvailable(true);
+    await server.runJobs();
+    const response = await client.submit(codePath, { code: server.inbox.getLatestCode(email) });
+    expect(response.headers.location).toBe('/console');
+  });
+
+  it('does not mail a code that expired in the queue', async () => {
+    const { email } = await createTestOperator(server);
+    await createConsoleClient(server).submit('/sign-in', { email });
+    server.clock.advance(10 * MINUTE_MS);
+    await server.runJobs();
+    expect(server.inbox.getMails(email)).toEqual([]);
+  });
+
   it('answers a wrong code alike for a known and an unknown address', async () => {
     async function submitWrongCode(email) {
       const client = createConsoleClient(server);
       const codePath = await requestCode(client, email);
       const code = server.inbox.getLatestCode(email) === '000000' ? '000001' : '000000';
       const { status, text } = await client.submit(codePath, { code });
-      return [status, text.match(/field-error.*?>(.*?)</)[1]];
+      return [status, readFieldErrors(text)];
     }
     const { email } = await createTestOperator(server);
     expect(await submitWrongCode('stranger@example.com')).toEqual(await submitWrongCode(email));
@@ -108,5 +160,17 @@ describe('a console session', () => {
     const client = await createTestConsole(server);
     await client.get('/overview?lang=es');
     expect((await client.get('/sales')).text).toContain('<h1>Ventas</h1>');
+  });
+});
+
+describe('delete_expired_console_rows', () => {
+  it('deletes expired sessions only', async () => {
+    await createTestConsole(server);
+    server.clock.advance(13 * HOUR_MS);
+    const { operator } = await createTestConsole(server);
+    await server.runScheduledTask('delete_expired_console_rows');
+    expect(await server.db.select().from(consoleSessions)).toMatchObject([
+      { operatorId: operator.id },
+    ]);
   });
 });

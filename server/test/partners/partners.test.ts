@@ -70,7 +70,7 @@ describe('GET /operator/partners/:id', () => {
 });
 
 describe('suspension', () => {
-  async function arrangeSuspension() {
+  async function setUpSuspension() {
     const partner = await createTestPartner(server);
     const operator = await createTestOperator(server);
     const changeStatus = (action: 'suspend' | 'restore') =>
@@ -79,28 +79,28 @@ describe('suspension', () => {
   }
 
   it('stops the partner from selling', async () => {
-    const { partner, changeStatus } = await arrangeSuspension();
+    const { partner, changeStatus } = await setUpSuspension();
     await changeStatus('suspend');
     const response = await postSale(partner, await buildSaleBody(server));
     expect(response.body.code).toBe('account_suspended');
   });
 
   it('lets a restored partner sell', async () => {
-    const { partner, changeStatus } = await arrangeSuspension();
+    const { partner, changeStatus } = await setUpSuspension();
     await changeStatus('suspend');
     await changeStatus('restore');
     expect((await createTestSale(server, partner)).state).toBe('awaiting_payment');
   });
 
   it('publishes account.updated to the partner', async () => {
-    const { partner, changeStatus } = await arrangeSuspension();
+    const { partner, changeStatus } = await setUpSuspension();
     const { events } = await connectTestSocket(server, partner.sessionToken);
     await changeStatus('suspend');
     await expect.poll(() => events).toEqual([{ type: 'account.updated', id: partner.id }]);
   });
 
   it('audits a repeated suspension once', async () => {
-    const { changeStatus } = await arrangeSuspension();
+    const { changeStatus } = await setUpSuspension();
     await changeStatus('suspend');
     await changeStatus('suspend');
     expect(await server.db.select().from(auditEntries)).toMatchObject([

@@ -1,34 +1,28 @@
 import { eq } from 'drizzle-orm';
-import type { Mailer } from '../../adapters/mailer.ts';
-import type { Database } from '../../db/connection.ts';
 import { operators } from '../../db/schema/operators.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import type { Locale } from '../../domain/locale.ts';
 import { createValidationError } from '../../errors.ts';
+import { enqueueJobs } from '../../jobs/define-job.ts';
+import { generateToken } from '../../tokens.ts';
 import { consumeCode } from '../accounts/consume-code.ts';
-import { requestCode } from '../accounts/request-code.ts';
+import { storeCode } from '../accounts/request-code.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
 import { createConsoleSession } from './console-sessions.ts';
-
-const discardingMailer: Mailer = { send: () => Promise.resolve() };
-
-async function findOperatorByEmail(db: Database, email: string) {
-  const [operator] = await db.select().from(operators).where(eq(operators.email, email));
-  return operator;
-}
+import { sendConsoleCodeJob } from './send-console-code.ts';
 
 /**
- * Mails a code to an operator. Any other address gets a stored code and no mail, so that the
- * limits and the wrong-code errors do not reveal which addresses belong to operators.
+ * Does the same work for every address, so that neither the response time nor the limits and
+ * wrong-code errors reveal which addresses belong to operators. A job mails only those.
  */
 export async function requestConsoleCode(
   dependencies: Dependencies,
   email: string,
   locale: Locale,
 ): Promise<void> {
-  const operator = await findOperatorByEmail(dependencies.db, email);
-  const mailer = operator ? dependencies.mailer : discardingMailer;
-  await requestCode({ ...dependencies, mailer }, { email, purpose: 'console' }, locale);
+  // No six-digit code matches this placeholder; the job replaces it.
+  const codeId = await storeCode(dependencies, { email, purpose: 'console' }, generateToken());
+  await enqueueJobs(dependencies.db, sendConsoleCodeJob, [{ codeId, locale }]);
 }
 
 /** Exchanges a code for a console session's token. */
@@ -38,7 +32,7 @@ export async function signInToConsole(
 ): Promise<string> {
   const { db, clock } = dependencies;
   await consumeCode(dependencies, { email, purpose: 'console' }, code);
-  const operator = await findOperatorByEmail(db, email);
+  const [operator] = await db.select().from(operators).where(eq(operators.email, email));
   if (!operator) {
     const message = 'does not match an outstanding code';
     throw createValidationError({ path: 'code', code: 'code_incorrect', message });
