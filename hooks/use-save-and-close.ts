@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { playSuccessHaptic } from '@/utils/haptics';
 import { showToast } from '@/utils/toast';
 
@@ -10,6 +11,11 @@ export function useSaveAndClose<Variables>(
 ) {
   const navigation = useNavigation();
 
+  // Not in `onSuccess`, which can run before the render that turns the screen's DiscardGuard off.
+  useEffect(() => {
+    if (mutation.isSuccess) navigation.goBack();
+  }, [mutation.isSuccess, navigation]);
+
   function saveAndClose(variables: Variables, onError?: (error: Error) => void) {
     if (mutation.isPending) return;
     mutation.mutate(variables, {
@@ -17,7 +23,6 @@ export function useSaveAndClose<Variables>(
       onSuccess() {
         playSuccessHaptic();
         showToast({ tone: 'success', title: successMessage });
-        navigation.goBack();
       },
     });
   }
