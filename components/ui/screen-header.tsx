@@ -35,7 +35,7 @@ export function ScreenHeader({ title, children }: HeaderProps) {
         <BackButton />
       </View>
       {title ? (
-        <Text role="heading" variant="label" align="center" numberOfLines={1} style={styles.title}>
+        <Text role="heading" variant="label" align="center" numberOfLines={2} style={styles.title}>
           {title}
         </Text>
       ) : null}
