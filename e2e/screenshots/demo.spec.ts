@@ -14,6 +14,7 @@ test('a day of each partner on the demo data', async ({ app, server, capture }) 
     await partner.api.patch('/me').send({ locale: app.locale });
     await app.open(partner);
     await app.getText(app.translate('catalog.seeAll')).waitFor();
+    await app.page.waitForLoadState('networkidle');
     await capture(`demo-${partnerKey}-catalog`);
   }
 

@@ -27,7 +27,7 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 
 /** Playwright reveals a control in a rising sheet by scrolling its clipped container; a finger cannot. */
 function resetClippedScrollOffsets(): void {
-  for (const element of document.querySelectorAll('div')) {
+  for (const element of Array.from(document.querySelectorAll('div'))) {
     if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') {
       element.scrollTop = 0;
     }
