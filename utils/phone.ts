@@ -4,7 +4,7 @@ import {
   parsePhoneNumberFromString,
 } from 'libphonenumber-js';
 import { createPhoneParser, normalizePhoneInput } from '@domain/phone';
-import { createPhoneInputParser } from '@domain/phone-input';
+import { createPhoneInputParser, hasAmbiguousPrefix } from '@domain/phone-input';
 
 /** What the phone field holds. `text` may itself start with a country code, which then wins. */
 export interface PhoneInput {
@@ -26,6 +26,7 @@ export const parsePhoneInput = createPhoneInputParser<CountryCode>({
 
 /** Moves the country code of a complete international number from `text` to the selector. */
 export function toPhoneInput(text: string, country: CountryCode | null = null): PhoneInput {
+  if (country && hasAmbiguousPrefix(text)) return { country, text };
   const result = parseInternationalPhone(text);
   const phoneNumber = 'value' in result ? parsePhoneNumberFromString(result.value) : undefined;
   if (phoneNumber?.country) {

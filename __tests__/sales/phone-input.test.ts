@@ -19,6 +19,10 @@ describe('the phone field', () => {
     });
   });
 
+  it('keeps the selected country for a national number that starts with 011', () => {
+    expect(toPhoneInput('011 98355 4824', 'BR')).toEqual({ country: 'BR', text: '011 98355 4824' });
+  });
+
   it.each(['+5491143219876', '+390212345678', '+16465550188'])(
     'keeps the prefilled number %s',
     (phone) => {
