@@ -3,6 +3,7 @@ import { NewSaleScreen } from '@/app/sales/new-sale-screen';
 import { invalidateQueryRoots } from '@/store/query-client';
 import { createProduct, mockCatalog } from '../catalog/catalog-fixtures';
 import { createPage, getRequestBodies, mockApi } from '../support/mock-api';
+import { pressButton } from '../support/press-button';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { createSale, getDateFromToday } from './sale-fixtures';
 
@@ -31,7 +32,6 @@ async function openForm({ product = {}, me = {}, prefill = {} } = {}) {
 }
 
 const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function submitForm({ phone = '+1 212 555 0123' } = {}) {
   typeInto('Customer name', 'Emily Carter');

@@ -1,9 +1,12 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 import { Linking } from 'react-native';
+import { getPayDate } from '@domain/calendar';
+import { formatDate } from '@domain/date-format';
 import { PaymentQrScreen } from '@/app/sales/payment-qr-screen';
 import { SaleScreen } from '@/app/sales/sale-screen';
 import { getRequestBodies, mockApi } from '../support/mock-api';
+import { pressButton } from '../support/press-button';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { createSale, getDateFromToday } from './sale-fixtures';
 
@@ -22,7 +25,6 @@ async function openSale(overrides = {}, component = SaleScreen) {
   return result;
 }
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const getOpenedUrl = () => decodeURIComponent(Linking.openURL.mock.calls[0][0]);
 
 describe('a sale that awaits payment', () => {
@@ -113,6 +115,19 @@ describe('a paid sale', () => {
     await pressButton('Report missing check-in');
     await pressButton('Yes, send report');
     expect(await screen.findByText('Report sent')).toBeOnTheScreen();
+  });
+
+  it('promises no past pay date while its check-in is overdue', async () => {
+    const date = getDateFromToday(-30);
+    await openSale({ ...PAID, date });
+    const missedPayDate = formatDate(getPayDate(date), 'en', 'weekdayDayMonth');
+    expect(screen.queryByText(missedPayDate)).not.toBeOnTheScreen();
+  });
+
+  it("opens the customer's WhatsApp chat with the booking code", async () => {
+    await openSale(PAID);
+    await pressButton('Message on WhatsApp');
+    expect(getOpenedUrl()).toMatch(/^https:\/\/wa\.me\/12125550123\?text=Hi Emily!.*K7M4-Q9XT/);
   });
 
   it('requests a change from support with the booking code', async () => {

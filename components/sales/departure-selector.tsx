@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { type Departure, hasSeatsFor } from '@domain/availability';
 import { Banner } from '@/components/ui/banner';
 import { Chip } from '@/components/ui/chip';
-import { Column, Row } from '@/components/ui/stack';
+import { ChipGroup } from '@/components/ui/chip-group';
+import { Column } from '@/components/ui/stack';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { SlotAvailability } from '@/store/api/catalog';
 import { DateStrip } from './date-strip';
@@ -53,7 +53,7 @@ export function DepartureSelector({
         onSelect={selectDate}
       />
       {dayDepartures.length > 0 && (
-        <Row wrap role="radiogroup" aria-label={t('sales.form.time')} style={styles.slots}>
+        <ChipGroup label={t('sales.form.time')}>
           {dayDepartures.map((departure) => (
             <Chip
               key={departure.slot}
@@ -63,7 +63,7 @@ export function DepartureSelector({
               onPress={() => onSelect(departure)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       )}
       {!isSelectionAvailable && (
         <Banner
@@ -87,5 +87,3 @@ export function DepartureSelector({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ slots: { rowGap: 0 } });

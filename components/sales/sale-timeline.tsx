@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { getPayDate } from '@domain/calendar';
+import { getPayDate, toCancunDate } from '@domain/calendar';
 import type { SaleState } from '@domain/sale-state';
 import { Card } from '@/components/ui/card';
 import { Timeline, type TimelineStep } from '@/components/ui/timeline';
 import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useNow } from '@/hooks/use-now';
 import type { Sale } from '@/store/api/sales';
 
 const STOPPING_EVENTS = ['cancelled', 'expired', 'no_show', 'refunded'];
@@ -20,6 +21,7 @@ export function SaleTimeline({ sale, state }: { sale: Sale; state: SaleState }) 
   const { t } = useTranslation();
   const { formatDay, formatInstant } = useDateFormat();
   const { isCommissionHidden } = useCommissionVisibility();
+  const today = toCancunDate(useNow());
 
   // The server writes the expiry event up to a minute after the link expires.
   const isExpiryPending = state === 'expired' && sale.timeline.at(-1)?.type !== 'expired';
@@ -33,7 +35,10 @@ export function SaleTimeline({ sale, state }: { sale: Sale; state: SaleState }) 
     status: STOPPING_EVENTS.includes(type) ? 'stopped' : 'done',
   }));
 
-  const payDate = state === 'checked_in' ? sale.commissionStatus?.payDate : getPayDate(sale.date);
+  // A late check-in is paid with the week in which it is recorded.
+  const earliestCheckInDate = sale.date > today ? sale.date : today;
+  const payDate =
+    state === 'checked_in' ? sale.commissionStatus?.payDate : getPayDate(earliestCheckInDate);
   const dates = { payment: null, checkIn: sale.date, payout: payDate };
   const nextStatus = sale.commissionStatus?.status === 'paid' ? 'done' : 'current';
   const remainingSteps = (REMAINING_STEPS[state] ?? [])

@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import type { SaleState } from '@domain/sale-state';
-import { normalizeSearchText, splitSearchTerms } from '@domain/text';
+import { normalizeSaleSearchText } from '@domain/sale-search';
+import { splitSearchTerms } from '@domain/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { type SaleScope, type SaleSummary, useSales } from '@/store/api/sales';
 
-/** Like the server's search, it ignores case, accents, word order and the dash of a booking code. */
 function searchSales(sales: SaleSummary[], searchText: string): SaleSummary[] {
-  const terms = splitSearchTerms(searchText.replaceAll('-', ''));
+  const terms = splitSearchTerms(normalizeSaleSearchText(searchText));
   return sales.filter(({ code, customerName }) => {
-    const saleText = normalizeSearchText(`${code} ${customerName ?? ''}`).replaceAll('-', '');
+    const saleText = normalizeSaleSearchText(`${code} ${customerName ?? ''}`);
     return terms.every((term) => saleText.includes(term));
   });
 }
