@@ -1,9 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { CarryOverScreen } from '@/app/wallet/carry-over-screen';
 import { PayoutLinesScreen } from '@/app/wallet/payout-lines-screen';
 import { PendingCheckInsScreen } from '@/app/wallet/pending-check-ins-screen';
 import type { PendingLine } from '@/store/api/wallet';
 import { mockApi } from '../support/mock-api';
+import { pressButton } from '../support/press-button';
 import { renderScreen } from '../support/render';
 import { createLine, createLinePage, createPendingLine } from './fixtures';
 
@@ -17,8 +18,8 @@ describe('the sales waiting for check-in', () => {
   async function reportOverdueSale() {
     mockPendingLines([createPendingLine({ isOverdue: true })]);
     await renderScreen(PendingCheckInsScreen);
-    await userEvent.press(await screen.findByRole('button', { name: 'Report missing check-in' }));
-    await userEvent.press(await screen.findByRole('button', { name: 'Yes, send report' }));
+    await pressButton('Report missing check-in');
+    await pressButton('Yes, send report');
   }
 
   it('offers no report before the date has passed', async () => {

@@ -1,9 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { PayoutScreen } from '@/app/wallet/payout-screen';
 import type { Payout } from '@/store/api/wallet';
 import { invalidateQueryRoots } from '@/store/query-client';
 import { getRequestBodies, mockApi } from '../support/mock-api';
+import { pressButton } from '../support/press-button';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { createLine, createPayout, createWallet } from './fixtures';
 
@@ -53,7 +54,7 @@ it("labels a teammate's sale instead of naming a customer", async () => {
 it("opens a line's sale", async () => {
   await renderPayout();
 
-  await userEvent.press(await screen.findByRole('button', { name: /Isla Mujeres/ }));
+  await pressButton(/Isla Mujeres/);
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Sale', params: { saleId: 'sale-1' } });
 });
@@ -72,7 +73,7 @@ it.each([
   mockApi.onPost('/payouts/payout-paid/cfdi-links').reply(200, { url });
   await renderPayout({ cfdiStatus: 'issued', cfdiUuid: '7B1F3C52-90AD-4E6B-8C27-5D04A9E1F368' });
 
-  await userEvent.press(screen.getByRole('button', { name: `Open the CFDI’s ${label}` }));
+  await pressButton(`Open the CFDI’s ${label}`);
 
   await waitFor(() => expect(openBrowserAsync).toHaveBeenCalledWith(url));
   expect(getRequestBodies('post', '/payouts/payout-paid/cfdi-links')).toEqual([{ format }]);
@@ -81,7 +82,7 @@ it.each([
 it('acceptance check 9: leads from a payout without a CFDI to the tax data', async () => {
   await renderPayout({ cfdiStatus: 'missing_tax_data' });
 
-  await userEvent.press(screen.getByRole('button', { name: /Complete your tax data/ }));
+  await pressButton(/Complete your tax data/);
 
   expect(getCurrentRoute()?.name).toBe('TaxData');
 });

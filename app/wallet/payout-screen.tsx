@@ -8,12 +8,14 @@ import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionHeader } from '@/components/ui/section-header';
 import { Column } from '@/components/ui/stack';
+import { CoveredWallet } from '@/components/wallet/covered-wallet';
 import { PayoutLineRow } from '@/components/wallet/line-row';
 import { PayoutSubtotals } from '@/components/wallet/payout-subtotals';
 import { PayoutSummary } from '@/components/wallet/payout-summary';
 import { LinesSkeleton } from '@/components/wallet/wallet-skeletons';
 import { spacing } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/use-bottom-inset';
+import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import { useContactSupport } from '@/hooks/use-contact-support';
 import { useDateFormat } from '@/hooks/use-date-format';
 import { useRefreshControl } from '@/hooks/use-refresh-control';
@@ -36,9 +38,18 @@ export function PayoutScreen({ route }: ScreenProps<'Payout'>) {
   const query = usePayout(route.params.payoutId);
   const refreshControl = useRefreshControl(query.refetch);
   const paddingBottom = useBottomInset();
+  const { isCommissionHidden } = useCommissionVisibility();
   // A refund can delete a payout that is still in the cache.
   const payout = hasErrorCode(query.error, 'not_found') ? undefined : query.data;
 
+  if (isCommissionHidden) {
+    return (
+      <Screen>
+        <ScreenHeader title={t('tabs.Wallet')} />
+        <CoveredWallet />
+      </Screen>
+    );
+  }
   if (!payout) {
     return (
       <Screen>

@@ -32,7 +32,7 @@ export function PendingCheckInsScreen({ navigation }: ScreenProps<'PendingCheckI
 
   return (
     <Screen>
-      <ScreenHeader title={t('wallet.waitingForCheckIn')} />
+      <ScreenHeader title={t('wallet.pending.title')} />
       <LineList
         lines={lines}
         label={t('wallet.pending.label')}

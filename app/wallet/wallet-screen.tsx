@@ -76,22 +76,12 @@ export function WalletScreen() {
   const { t } = useTranslation();
   const query = useWallet();
   const { isCommissionHidden } = useCommissionVisibility();
-  if (isCommissionHidden) {
-    return (
-      <Screen>
-        <TabHeader title={t('tabs.Wallet')} />
-        <ScreenScrollView>
-          <CoveredWallet />
-        </ScreenScrollView>
-      </Screen>
-    );
-  }
   return (
     <Screen>
       <TabHeader title={t('tabs.Wallet')}>
-        {query.data && <StatementButton wallet={query.data} />}
+        {query.data && !isCommissionHidden && <StatementButton wallet={query.data} />}
       </TabHeader>
-      <WalletContent query={query} />
+      {isCommissionHidden ? <CoveredWallet /> : <WalletContent query={query} />}
     </Screen>
   );
 }

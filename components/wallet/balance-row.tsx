@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import { formatMoney } from '@domain/money';
+import { LabelledAmount } from './labelled-amount';
 
 interface BalanceRowProps {
   icon: IconName;
@@ -17,10 +16,11 @@ export function BalanceRow({ icon, label, amountMxn, onPress }: BalanceRowProps)
   return (
     <Card onPress={onPress} style={styles.row}>
       <Icon name={icon} color={isNegative ? 'danger' : 'primary'} />
-      <Text style={styles.label}>{label}</Text>
-      <Text variant="label" color={isNegative ? 'danger' : 'text'}>
-        {formatMoney(amountMxn)}
-      </Text>
+      <LabelledAmount
+        label={label}
+        amountMxn={amountMxn}
+        amountColor={isNegative ? 'danger' : 'text'}
+      />
       <Icon name="chevron-forward" size={16} color="textSecondary" />
     </Card>
   );
@@ -28,5 +28,4 @@ export function BalanceRow({ icon, label, amountMxn, onPress }: BalanceRowProps)
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: spacing.md },
-  label: { flex: 1 },
 });

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
+import { ScreenScrollView } from '@/components/ui/screen';
 import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import { playSelectionHaptic } from '@/utils/haptics';
 
-/** Replaces the wallet while commission is hidden. A guest may read it, so it names no earnings. */
+/** A wallet screen's content while commission is hidden. A guest may read it, so it names no earnings. */
 export function CoveredWallet() {
   const { t } = useTranslation();
   const { setCommissionHidden } = useCommissionVisibility();
@@ -14,12 +15,18 @@ export function CoveredWallet() {
   }
 
   return (
-    <EmptyState
-      icon="wallet"
-      accentIcons={['lock-closed', 'eye-off']}
-      title={t('wallet.covered.title')}
-      message={t('wallet.covered.message')}
-      action={{ label: t('catalog.leaveGuestView'), icon: 'eye-outline', onPress: showCommission }}
-    />
+    <ScreenScrollView>
+      <EmptyState
+        icon="wallet"
+        accentIcons={['lock-closed', 'eye-off']}
+        title={t('wallet.covered.title')}
+        message={t('wallet.covered.message')}
+        action={{
+          label: t('catalog.leaveGuestView'),
+          icon: 'eye-outline',
+          onPress: showCommission,
+        }}
+      />
+    </ScreenScrollView>
   );
 }

@@ -5,7 +5,9 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import type { Lines } from '@/store/api/wallet';
+import { CoveredWallet } from './covered-wallet';
 import { LinesSkeleton } from './wallet-skeletons';
 
 interface LineListProps<Line> {
@@ -27,6 +29,9 @@ export function LineList<Line extends { id: string }>({
   renderLine,
   ...listProps
 }: LineListProps<Line>) {
+  const { isCommissionHidden } = useCommissionVisibility();
+  if (isCommissionHidden) return <CoveredWallet />;
+
   const header = (
     <Column accessible style={styles.total}>
       <Text weight="medium" color="primaryText">

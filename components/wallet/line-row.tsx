@@ -30,7 +30,7 @@ export function LineRow({ line, time, children }: LineRowProps) {
       <Touchable onPress={() => navigation.navigate('Sale', { saleId: line.saleId })}>
         <Column gap="xs">
           <Row align="flex-start" gap="md">
-            <Text weight="semibold" numberOfLines={2} style={styles.title}>
+            <Text weight="semibold" style={styles.title}>
               {line.productName}
             </Text>
             <Text variant="label" color={line.amountMxn < 0 ? 'danger' : 'success'}>

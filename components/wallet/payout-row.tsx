@@ -23,8 +23,10 @@ export function PayoutRow({ payout }: { payout: Payout }) {
     >
       <PayoutStatusBadge status={payout.status} size={42} />
       <Column fill>
-        <Row justify="space-between" wrap gap="xs">
-          <Text variant="label">{capitalizeText(formatDate(payout.payDate))}</Text>
+        <Row justify="space-between" wrap gap="none">
+          <Text variant="label" style={styles.date}>
+            {capitalizeText(formatDate(payout.payDate))}
+          </Text>
           <Text variant="label">{formatMoney(payout.amountMxn)}</Text>
         </Row>
         <Row>
@@ -40,5 +42,6 @@ export function PayoutRow({ payout }: { payout: Payout }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  date: { marginRight: spacing.sm },
   detail: { flex: 1 },
 });

@@ -3,34 +3,38 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Amount } from '@/components/ui/amount';
 import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useDateFormat } from '@/hooks/use-date-format';
 import type { UpcomingPayout, Wallet } from '@/store/api/wallet';
 import { getPayDate } from '@domain/calendar';
-import { formatMoney } from '@domain/money';
 import { formatAccount } from './format-account';
+import { LabelledAmount } from './labelled-amount';
 import { useOpenPayout } from './use-open-payout';
 
-function Headline({
-  label,
-  amountMxn,
-  detail,
-}: {
+interface HeadlineProps {
   label: string;
   amountMxn: number;
   detail: string;
-}) {
+  /** Shows that the headline opens its lines. */
+  hasChevron?: boolean;
+}
+
+function Headline({ label, amountMxn, detail, hasChevron }: HeadlineProps) {
   return (
     <>
       <Text weight="medium" color="onPrimary">
         {label}
       </Text>
       <Amount amountMxn={amountMxn} variant="amount" color="onPrimary" />
-      <Text variant="caption" color="onPrimary">
-        {detail}
-      </Text>
+      <Row gap="xs">
+        <Text variant="caption" color="onPrimary" style={styles.detail}>
+          {detail}
+        </Text>
+        {hasChevron && <Icon name="chevron-forward" size={14} color="onPrimary" />}
+      </Row>
     </>
   );
 }
@@ -55,6 +59,7 @@ function NextPayout({ payout, today }: { payout: UpcomingPayout; today: string }
         })}
         amountMxn={payout.amountMxn}
         detail={details.join(' · ')}
+        hasChevron
       />
     </Touchable>
   );
@@ -89,12 +94,13 @@ export function WalletCard({
       )}
       <Touchable style={styles.pending} onPress={() => navigation.navigate('PendingCheckIns')}>
         <Icon name="hourglass-outline" size={18} color="onPrimary" />
-        <Text color="onPrimary" style={styles.pendingLabel}>
-          {t('wallet.waitingForCheckIn')}
-        </Text>
-        <Text variant="heading" color="onPrimary">
-          {formatMoney(wallet.pendingCheckInMxn)}
-        </Text>
+        <LabelledAmount
+          label={t('wallet.waitingForCheckIn')}
+          labelColor="onPrimary"
+          amountMxn={wallet.pendingCheckInMxn}
+          amountColor="onPrimary"
+          amountVariant="heading"
+        />
         <Icon name="chevron-forward" size={16} color="onPrimary" />
       </Touchable>
     </View>
@@ -116,15 +122,15 @@ const styles = StyleSheet.create({
   },
   topCircle: { top: -70, right: -50, width: 190, height: 190 },
   bottomCircle: { bottom: -60, left: -40, width: 120, height: 120 },
+  detail: { flexShrink: 1 },
   pending: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.shadeOnPrimary,
   },
-  pendingLabel: { flex: 1 },
 });
