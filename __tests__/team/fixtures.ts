@@ -1,4 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import type { ReceivedInvitation, Team, TeamInvitation, TeamMember } from '@/store/api/team';
 import { createPage, mockApi } from '../support/mock-api';
 
@@ -65,8 +64,4 @@ export function mockTeam(team: Team | null, receivedInvitations: ReceivedInvitat
       },
     ],
   });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }

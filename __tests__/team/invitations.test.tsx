@@ -3,8 +3,9 @@ import { TeamInvitationScreen } from '@/app/team/team-invitation-screen';
 import { TeamInviteScreen } from '@/app/team/team-invite-screen';
 import type { ReceivedInvitation } from '@/store/api/team';
 import { getRequestBodies, mockApi } from '../support/mock-api';
+import { pressButton } from '../support/press-button';
 import { getCurrentRoute, renderScreen } from '../support/render';
-import { INVITATION, mockTeam, pressButton, RECEIVED_INVITATION, TEAM } from './fixtures';
+import { INVITATION, mockTeam, RECEIVED_INVITATION, TEAM } from './fixtures';
 
 describe('inviting', () => {
   async function fillOffer(percent: string) {

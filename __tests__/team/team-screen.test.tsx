@@ -2,8 +2,9 @@ import { screen, userEvent, within } from '@testing-library/react-native';
 import { TeamHistoryScreen } from '@/app/team/team-history-screen';
 import { TeamScreen } from '@/app/team/team-screen';
 import { createPage, getRequestBodies, mockApi } from '../support/mock-api';
+import { pressButton } from '../support/press-button';
 import { getCurrentRoute, renderScreen } from '../support/render';
-import { mockTeam, pressButton, RECEIVED_INVITATION, TEAM } from './fixtures';
+import { mockTeam, RECEIVED_INVITATION, TEAM } from './fixtures';
 
 const getDeletedUrls = () => mockApi.history.delete.map((request) => request.url);
 

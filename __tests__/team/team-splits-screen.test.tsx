@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TeamSplitsScreen } from '@/app/team/team-splits-screen';
 import { getRequestBodies, mockApi } from '../support/mock-api';
+import { pressButton } from '../support/press-button';
 import { renderScreen, setOnline } from '../support/render';
-import { mockTeam, pressButton, TEAM } from './fixtures';
+import { mockTeam, TEAM } from './fixtures';
 
 async function renderSplits() {
   mockTeam(TEAM);

@@ -15,7 +15,7 @@ import {
   useReceivedInvitations,
 } from '@/store/api/team';
 
-export function TeamInvitationScreen({ route }: ScreenProps<'TeamInvitation'>) {
+export function TeamInvitationScreen({ navigation, route }: ScreenProps<'TeamInvitation'>) {
   const { t } = useTranslation();
   const { invitationId } = route.params;
   const invitationsQuery = useReceivedInvitations();
@@ -51,6 +51,7 @@ export function TeamInvitationScreen({ route }: ScreenProps<'TeamInvitation'>) {
         icon="mail-open"
         title={t('team.received.goneTitle')}
         message={t('team.received.goneMessage')}
+        action={{ label: t('team.viewTeam'), onPress: () => navigation.popTo('Team') }}
       />
     );
   }

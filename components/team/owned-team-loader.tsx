@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -16,6 +17,7 @@ interface OwnedTeamLoaderProps {
 /** Renders an owner's screen, unless the team was transferred or dissolved from another device. */
 export function OwnedTeamLoader({ title, children }: OwnedTeamLoaderProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const me = useMe();
   const teamQuery = useTeam();
   if (teamQuery.data?.ownerId === me.id) return children(teamQuery.data);
@@ -30,6 +32,10 @@ export function OwnedTeamLoader({ title, children }: OwnedTeamLoaderProps) {
             icon="key"
             title={t('team.splits.ownerOnlyTitle')}
             message={t('errors.not_team_owner')}
+            action={{
+              label: t('team.viewTeam'),
+              onPress: () => navigation.navigate('Team', undefined, { pop: true }),
+            }}
           />
         )}
       </ScreenScrollView>

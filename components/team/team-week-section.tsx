@@ -12,11 +12,13 @@ import { Text } from '@/components/ui/text';
 import { colors, radii } from '@/constants/theme';
 import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import { useDateFormat } from '@/hooks/use-date-format';
+import { useMe } from '@/store/api/account';
 import { type TeamWeek, useTeamWeek } from '@/store/api/team';
 
 function WeekTotals({ week }: { week: TeamWeek }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
+  const me = useMe();
   if (week.saleCount === 0)
     return <Banner tone="neutral" icon="stats-chart" message={t('team.week.empty')} />;
 
@@ -48,7 +50,7 @@ function WeekTotals({ week }: { week: TeamWeek }) {
                 {formatMoney(shareMxn)}
               </Text>
               <Text variant="caption" color="textSecondary">
-                {t('team.week.share')}
+                {t(userId === me.id ? 'team.week.ownShare' : 'team.week.share')}
               </Text>
             </Column>
           }
