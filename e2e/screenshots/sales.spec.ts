@@ -3,15 +3,20 @@ import { seedDemoCatalog } from '../../server/dev/demo/catalog/seed-demo-catalog
 import { TOURS } from '../../server/dev/demo/catalog/tours.ts';
 import { TRANSFERS } from '../../server/dev/demo/catalog/transfers.ts';
 import { DAY_MS } from '../../server/src/domain/calendar.ts';
-import { checkInTestSale, refundTestSale } from '../../server/test/support/check-in-factories.ts';
+import {
+  checkInTestSale,
+  markTestSaleNoShow,
+  refundTestSale,
+} from '../../server/test/support/check-in-factories.ts';
 import {
   createTestOperator,
   createTestPartner,
   signInTestPartner,
 } from '../../server/test/support/factories.ts';
 import { createTestSale, payTestSale } from '../../server/test/support/sale-factories.ts';
-import { createTestTeam } from '../../server/test/support/team-factories.ts';
+import { capturePlaceholders, ROUTE_FAILURES } from '../support/capture-placeholders.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { enlargeText } from '../support/large-text.ts';
 import { fillSaleForm, TEST_CUSTOMER } from '../support/sale-flow.ts';
 
 const LONG_NAME = 'Maximiliano Fernández de Córdoba y Villaseñor';
@@ -23,6 +28,7 @@ async function seedCatalog(server) {
 }
 
 const scrollToText = (app, key) => app.getText(app.translate(key)).scrollIntoViewIfNeeded();
+const waitForText = (app, key) => expect(app.getText(app.translate(key))).toBeVisible();
 
 test('the sale form', async ({ app, server, capture }) => {
   const { operator, productIds, productId } = await seedCatalog(server);
@@ -33,16 +39,23 @@ test('the sale form', async ({ app, server, capture }) => {
   await createTestSale(server, partner, { productId, slot: '14:00', adults: 20 });
   await app.open(partner);
 
+  const restorePendingRoute = await app.breakRoute('/products/*/availability', 'pending');
+  await app.navigate('NewSale', { productId });
+  await waitForText(app, 'sales.form.customerName');
+  await capture('sale-form-dates-loading');
+  await restorePendingRoute();
+
   const restoreAvailability = await app.breakRoute('/products/*/availability', 'error');
+  await app.restart();
   await app.navigate('NewSale', {
     productId,
     prefill: { date: '2027-01-13', adults: app.locale === 'es' ? 14 : 2 },
   });
-  await capture('sale-form-loading');
-  await expect(app.getText(app.translate('sales.form.datesFailed'))).toBeVisible();
+  await waitForText(app, 'sales.form.datesFailed');
   await capture('sale-form-dates-error');
   await restoreAvailability();
   await app.getText(app.translate('sales.form.datesFailed')).click();
+  await waitForText(app, 'common.today');
   await capture('sale-form-empty');
 
   await submitButton.click();
@@ -70,9 +83,11 @@ test('the sale form', async ({ app, server, capture }) => {
     { times: 1 },
   );
   await submitButton.click();
+  await waitForText(app, 'sales.form.priceChangedTitle');
   await capture('sale-form-price-changed');
   await app.breakRoute('/sales', 'error');
   await app.getButton(app.translate('sales.form.acceptAmounts')).click();
+  await waitForText(app, 'sales.form.outcomeUnknown');
   await capture('sale-form-no-answer');
 
   await app.setOffline(true);
@@ -97,6 +112,7 @@ test('the sales list and each state of a sale', async ({ app, server, capture })
 
   await app.open(partner);
   await app.openTab('Sales');
+  await waitForText(app, 'sales.list.emptyTitle');
   await capture('sales-empty');
 
   const expired = await sell('Noah Fischer');
@@ -106,11 +122,13 @@ test('the sales list and each state of a sale', async ({ app, server, capture })
     slot: TOURS.chichenItza.slots[0],
   });
   const refunded = await sell('Jonas Berg');
-  for (const sale of [overdue, checkedIn, refunded]) await payTestSale(server, sale);
+  const noShow = await sell('Hana Kim');
+  for (const sale of [overdue, checkedIn, refunded, noShow]) await payTestSale(server, sale);
   await refundTestSale(server, refunded);
   await server.runJobs();
   server.clock.advance(2 * DAY_MS);
   await checkInTestSale(server, checkedIn);
+  await markTestSaleNoShow(server, noShow);
   partner = await signInTestPartner(server, partner);
   const paid = await sell('Lucas Moreau', {
     pickupLocation: 'Hotel Coral, lobby',
@@ -127,21 +145,28 @@ test('the sales list and each state of a sale', async ({ app, server, capture })
 
   await app.open(partner);
   await app.openTab('Sales');
+  await waitForText(app, 'sales.toEarn');
   await capture('sales-list');
   await app.page.getByRole('searchbox').last().fill('zzz');
+  await waitForText(app, 'sales.list.noMatchTitle');
   await capture('sales-no-match');
 
   for (const [name, sale] of Object.entries({
     expired,
     overdue,
-    checkedIn,
+    'checked-in': checkedIn,
+    'no-show': noShow,
     refunded,
     paid,
     awaiting,
   })) {
     await app.navigate('Sale', { saleId: sale.id });
+    await expect(app.getText(sale.code.slice(0, 4))).toBeVisible();
+    await waitForText(app, 'sales.event.created');
     await capture(`sale-${name}`);
     if (sale !== paid) continue;
+    await scrollToText(app, 'sales.action.requestChange');
+    await capture('sale-paid-end');
     await app.getButton(app.translate('sales.action.resendVoucher')).click();
     await capture('sale-resend-voucher');
     await app.getButton(app.translate('common.close')).click();
@@ -154,6 +179,7 @@ test('the sales list and each state of a sale', async ({ app, server, capture })
   await app.navigate('PaymentQr', { saleId: awaiting.id });
   await capture('sale-qr');
   await payTestSale(server, awaiting);
+  await expect(app.getText(awaiting.customerEmail)).toBeVisible();
   await capture('sale-qr-paid');
 
   await app.setOffline(true);
@@ -162,41 +188,79 @@ test('the sales list and each state of a sale', async ({ app, server, capture })
   await capture('sales-offline');
 });
 
-test("a team's sales, and the loading and error states", async ({ app, server, capture }) => {
+for (const failure of ROUTE_FAILURES) {
+  test(`each screen with route failure ${failure}`, async ({ app, server, capture }) => {
+    const partner = await createTestPartner(server, { locale: app.locale });
+    const sale = await createTestSale(server, partner);
+    await app.breakRoute('/(sales(/*)?|catalog)', failure);
+    await app.open(partner);
+
+    await capturePlaceholders({ app, capture }, failure, [
+      ['sales', 'Tabs', { screen: 'Sales' }],
+      ['sale', 'Sale', { saleId: sale.id }],
+      ['sale-qr', 'PaymentQr', { saleId: sale.id }],
+      ['sale-form', 'NewSale', { productId: sale.productId }],
+    ]);
+  });
+}
+
+test('a departure that closes while the form is open', async ({ app, server, capture }) => {
+  const { operator, productId } = await seedCatalog(server);
+  await app.open(await createTestPartner(server, { locale: app.locale }));
+  await app.navigate('NewSale', { productId, prefill: { date: '2027-01-13' } });
+  await fillSaleForm(app);
+  await app.page.route(
+    `${server.url}/sales`,
+    async (route) => {
+      await operator.api
+        .patch(`/operator/products/${productId}`)
+        .send({ closedDates: ['2027-01-13'] });
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  await app.getButton(app.translate('sales.form.submit')).click();
+  await waitForText(app, 'fieldErrors.date_closed');
+  await expect(app.getText(app.translate('sales.form.noDepartures'))).toBeInViewport();
+  await capture('sale-form-departure-refused');
+});
+
+test('large text', async ({ app, server, capture }) => {
   const { productId } = await seedCatalog(server);
-  const { owner, member } = await createTestTeam(server);
-  const ownerSale = await createTestSale(server, owner, { productId });
-  await createTestSale(server, member, { productId, customerName: LONG_NAME });
+  const partner = await createTestPartner(server, { locale: app.locale });
+  const sale = await createTestSale(server, partner, { productId, adults: 12 });
+  await app.open(partner);
 
-  await app.open(owner);
-  await app.openTab('Sales');
-  await app.page.getByRole('radio', { name: app.translate('sales.list.scope.team') }).click();
-  await capture('sales-team');
-  await app.setOffline(true);
-  await app.getButton(/Maximiliano/).click();
-  await capture('sale-offline-summary');
-  await app.setOffline(false);
-  await scrollToText(app, 'sales.detail.teamCommission');
-  await capture('sale-team-owner');
-
-  await app.open(member);
-  await app.navigate('NewSale', { productId });
-  await capture('sale-form-team');
-  await app.navigate('Sale', { saleId: ownerSale.id });
-  await capture('sale-teammate');
-
-  for (const failure of ['pending', 'error']) {
-    await app.breakRoute('/sales(/*)?', failure);
-    await app.open(member);
-    await app.openTab('Sales');
-    if (failure === 'error')
-      await expect(app.getText(app.translate('common.loadFailed'))).toBeVisible();
-    await capture(`sales-${failure}`);
-    await app.navigate('Sale', { saleId: ownerSale.id });
-    if (failure === 'error')
-      await expect(app.getText(app.translate('common.loadFailed'))).toBeVisible();
-    await capture(`sale-${failure}`);
+  for (const [name, routeName, params, textKey] of [
+    ['sales', 'Tabs', { screen: 'Sales' }, 'sales.toEarn'],
+    ['sale', 'Sale', { saleId: sale.id }, 'sales.detail.sendWhatsApp'],
+    ['sale-form', 'NewSale', { productId, prefill: { adults: 12 } }, 'common.today'],
+  ] as const) {
+    await app.navigate(routeName, params);
+    await waitForText(app, textKey);
+    await enlargeText(app.page);
+    await capture(`${name}-large-text`);
   }
+});
+
+test('a sale offline and with commission hidden', async ({ app, server, capture }) => {
+  const { productId } = await seedCatalog(server);
+  const partner = await createTestPartner(server, { locale: app.locale });
+  const sale = await createTestSale(server, partner, { productId });
+  await app.open(partner);
+  await app.openTab('Sales');
+  await waitForText(app, 'sales.toEarn');
+
+  await app.setOffline(true);
+  await app.getButton(sale.customerName).click();
+  await capture('sale-offline-summary');
+
+  await app.setOffline(false);
+  await waitForText(app, 'sales.detail.sendWhatsApp');
+  await app.getButton(app.translate('catalog.hideCommission')).click();
+  await capture('sale-hidden');
+  await app.getButton(app.translate('common.back')).click();
+  await capture('sales-hidden');
 });
 
 test('a sale that can no longer be paid or made', async ({ app, server, capture }) => {
@@ -206,12 +270,13 @@ test('a sale that can no longer be paid or made', async ({ app, server, capture 
   await partner.api.post(`/sales/${sale.id}/cancel`);
   await app.open(partner);
   await app.navigate('Sale', { saleId: sale.id });
+  await waitForText(app, 'sales.action.createAgain');
   await capture('sale-cancelled');
   await app.navigate('PaymentQr', { saleId: sale.id });
   await capture('sale-qr-closed');
 
   await app.navigate('NewSale', { productId });
   await operator.api.patch(`/operator/products/${productId}`).send({ active: false });
-  await app.getText(app.translate('catalog.product.unavailableTitle')).waitFor();
+  await waitForText(app, 'catalog.product.unavailableTitle');
   await capture('sale-form-unavailable');
 });
