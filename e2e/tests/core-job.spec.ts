@@ -3,8 +3,19 @@ import { PNG } from 'pngjs';
 import { sales } from '../../server/src/db/schema/sales.ts';
 import { createTestPartner, createTestProduct } from '../../server/test/support/factories.ts';
 import { createTestSale } from '../../server/test/support/sale-factories.ts';
+import type { TestServer } from '../../server/test/support/test-server.ts';
+import type { AppDriver } from '../support/app-driver.ts';
 import { expect, test } from '../support/fixtures.ts';
 import { fillSaleForm, payInBrowser, submitSaleForm, TEST_CUSTOMER } from '../support/sale-flow.ts';
+
+async function signInByEmail(app: AppDriver, server: TestServer, email: string) {
+  await app.getButton('Continue with email').click();
+  await app.getInput('Email').fill(email);
+  await app.getButton('Send code').click();
+  await expect(app.getInput('Six-digit code')).toBeAttached();
+  await app.getInput('Six-digit code').fill(server.inbox.getLatestCode(email));
+  await expect(app.page.getByRole('tablist')).toBeVisible();
+}
 
 test('acceptance checks 2 and 5: a partner signs in and sells, and the customer pays and gets the voucher', async ({
   app,
@@ -14,11 +25,7 @@ test('acceptance checks 2 and 5: a partner signs in and sells, and the customer 
   const partner = await createTestPartner(server);
   await createTestProduct(server);
   await app.open();
-  await app.getButton('Continue with email').click();
-  await app.getInput('Email').fill(partner.email);
-  await app.getButton('Send code').click();
-  await expect(app.getInput('Six-digit code')).toBeAttached();
-  await app.getInput('Six-digit code').fill(server.inbox.getLatestCode(partner.email));
+  await signInByEmail(app, server, partner.email);
 
   await app.getButton(/Isla Mujeres by catamaran/).click();
   await app.getButton('Create sale').click();
@@ -37,13 +44,20 @@ test('acceptance checks 2 and 5: a partner signs in and sells, and the customer 
   await expect(app.getText(/^Sent today/)).toBeVisible();
 });
 
-test('a shared payment link takes four taps from the catalog', async ({ app, server, context }) => {
+test('a shared payment link takes six taps from the catalog, a chosen date and slot included', async ({
+  app,
+  server,
+  context,
+  page,
+}) => {
   await context.route('https://wa.me/**', (route) => route.fulfill({ body: '' }));
   await createTestProduct(server);
   await app.open(await createTestPartner(server));
 
   await app.getButton(/Isla Mujeres by catamaran/).click();
   await app.getButton('Create sale').click();
+  await page.getByRole('radio', { name: 'Wednesday 13 Jan' }).click();
+  await page.getByRole('radio', { name: '14:00' }).click();
   await fillSaleForm(app);
   await app.getButton('Create payment link').click();
   const [request] = await Promise.all([
@@ -52,7 +66,7 @@ test('a shared payment link takes four taps from the catalog', async ({ app, ser
   ]);
 
   expect(decodeURIComponent(request.url())).toMatch(
-    /wa\.me\/12125550123\?text=Hi Emily!.*MX\$3,000.*\/pay\//s,
+    /wa\.me\/12125550123\?text=Hi Emily!.*Wed 13 Jan at 14:00.*MX\$3,000.*\/pay\//s,
   );
 });
 
@@ -96,14 +110,10 @@ test("the next partner finds nothing of the previous one's, on screen or on disk
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   const nextPartner = await createTestPartner(server, { name: 'Diego Mena' });
-  await app.getButton('Continue with email').click();
-  await app.getInput('Email').fill(nextPartner.email);
-  await app.getButton('Send code').click();
-  await expect(app.getInput('Six-digit code')).toBeAttached();
-  await app.getInput('Six-digit code').fill(server.inbox.getLatestCode(nextPartner.email));
-  await expect(page.getByRole('tablist')).toBeVisible();
+  await signInByEmail(app, server, nextPartner.email);
   await app.setOffline(true);
   await app.openTab('Sales');
+  await expect(page.getByRole('heading', { name: 'Sales' })).toBeVisible();
 
   const readableText = await page.evaluate(
     () => JSON.stringify(localStorage) + document.body.textContent,
