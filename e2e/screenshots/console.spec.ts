@@ -12,6 +12,8 @@ import { expect, test } from '../support/fixtures.ts';
 
 type Scenario = Awaited<ReturnType<typeof createConsoleScenario>>;
 
+const LETTER_PRINTABLE_AREA = { width: 740, height: 980 };
+
 const EMPTY_PAGE_PATHS = [
   'overview',
   'overview/jobs',
@@ -115,6 +117,7 @@ for (const [device, options] of Object.entries({ desktop: DESKTOP_OPTIONS, phone
       }
 
       await page.goto(`${server.url}/console/manifest/bookings`);
+      await page.setViewportSize(LETTER_PRINTABLE_AREA);
       await page.emulateMedia({ media: 'print' });
       await capture(`console-${device}-manifest-print`, { fullPage: true });
     });

@@ -2,6 +2,7 @@ import { CATAMARANS } from '../../server/dev/demo/catalog/catamarans.ts';
 import { CENOTES } from '../../server/dev/demo/catalog/cenotes.ts';
 import { seedDemoCatalog } from '../../server/dev/demo/catalog/seed-demo-catalog.ts';
 import { TRANSFERS } from '../../server/dev/demo/catalog/transfers.ts';
+import { drawIdentityPhotos } from '../../server/dev/demo/draw-identity-photos.ts';
 import { MINUTE_MS } from '../../server/src/domain/calendar.ts';
 import { reportMissingCheckIn } from '../../server/src/modules/check-in/report-missing-check-in.ts';
 import {
@@ -14,7 +15,7 @@ import {
   createTestPartner,
   signInTestPartner,
 } from '../../server/test/support/factories.ts';
-import { createTestApplicant } from '../../server/test/support/identity-factories.ts';
+import { postTestKyc, TEST_IDENTITY } from '../../server/test/support/identity-factories.ts';
 import { createTestLead } from '../../server/test/support/lead-factories.ts';
 import {
   BANORTE_CLABE,
@@ -36,6 +37,14 @@ const CUSTOMER_NAMES = [
   'Noah Fischer',
   'Hana Kim',
 ];
+
+/** A partner whose submission, with a drawn card and portrait, awaits review. */
+async function createApplicant(server: TestServer) {
+  const partner = await createTestPartner(server, { kycState: 'none' });
+  const photos = await drawIdentityPhotos(TEST_IDENTITY, TEST_IDENTITY.birthDate);
+  const submissionId: string = (await postTestKyc(partner, {}, photos)).body.id;
+  return { ...partner, submissionId };
+}
 
 /** A business on Friday 15 January, with something in each of the console's queues. */
 export async function createConsoleScenario(server: TestServer) {
@@ -129,6 +138,6 @@ export async function createConsoleScenario(server: TestServer) {
     arrivalDate: '2027-01-24',
     partySize: 2,
   });
-  const applicant = await createTestApplicant(server);
+  const applicant = await createApplicant(server);
   return { admin, concierge, driver, applicant, lead, batch, payout, sales, today };
 }

@@ -73,7 +73,7 @@ describe('the product form', () => {
     ['slots', '9, 25:00', '“25:00” is not a time'],
     ['slots', '9:00 a 17:00', '“9:00 a 17:00” is not a time'],
     ['slots', '', 'This is required'],
-    ['closedDates', '1/1/2027, 31/02/2027', '“31/02/2027” is not a date'],
+    ['closedDates', '1/1/2027, 31/02/2027', 'We can’t read the date “31/02/2027”'],
     ['closedDates', '12/25/2027', 'day/month/year'],
     ['durationMinutes', '2 horas', '“2 horas” is not a whole number'],
     ['minimumAge', '180', 'The maximum is 99.'],

@@ -13,6 +13,7 @@ const es = {
     submit: 'Validar',
     pending: 'Validando…',
     scanNext: 'Siguiente voucher',
+    tryAgain: 'Intentar de nuevo',
     checkInAnyway: 'Hacer check-in de todos modos',
     outcomes: {
       valid: { title: 'Válido', message: 'Check-in registrado. Pueden pasar.' },
@@ -75,6 +76,7 @@ const en: typeof es = {
     submit: 'Check',
     pending: 'Checking…',
     scanNext: 'Next voucher',
+    tryAgain: 'Try again',
     checkInAnyway: 'Check in anyway',
     outcomes: {
       valid: { title: 'Valid', message: 'Checked in. They can go ahead.' },

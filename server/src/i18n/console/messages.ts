@@ -59,7 +59,7 @@ const es = {
     invalid_coordinates: 'Escribe la latitud y la longitud con punto decimal, en ese orden.',
     invalid_csrf_token:
       'La página había vencido y no se guardó nada. Revisa los datos y envíalos de nuevo.',
-    invalid_date: '“{value}” no es una fecha. Escribe cada una como día/mes/año.',
+    invalid_date: 'No entendimos la fecha “{value}”. Escribe cada una como día/mes/año.',
     invalid_email: 'Escribe un correo válido.',
     invalid_image: 'Sube una imagen JPEG, PNG o WebP.',
     invalid_integer: '“{value}” no es un número entero. Escribe solo dígitos.',
@@ -158,7 +158,7 @@ const en: typeof es = {
     invalid_coordinates: 'Enter the latitude and then the longitude, each with a decimal point.',
     invalid_csrf_token:
       'The page had expired, so nothing was saved. Check the form and send it again.',
-    invalid_date: '“{value}” is not a date. Enter each one as day/month/year.',
+    invalid_date: 'We can’t read the date “{value}”. Enter each one as day/month/year.',
     invalid_email: 'Enter a valid email address.',
     invalid_image: 'Upload a JPEG, PNG or WebP image.',
     invalid_integer: '“{value}” is not a whole number. Enter digits only.',

@@ -135,6 +135,7 @@ export interface View {
   title: string;
   subtitle?: string;
   status?: RichValue;
+  /** On a phone, a page with a back button has no tab bar, as in the app. */
   backUrl?: string;
   actions?: Conditional<Link>[];
   isNarrow?: boolean;

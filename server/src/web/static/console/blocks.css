@@ -233,6 +233,27 @@
   background: #f3f7ff;
 }
 
+@media (max-width: 699px) {
+  /* Four figures form two rows of two. */
+  .stats:has(> :nth-child(4)) > div {
+    flex-basis: 40%;
+  }
+}
+
+@media (max-height: 700px) {
+  .empty-state {
+    padding-block: 0;
+  }
+  .empty-state-art {
+    width: 88px;
+    height: 88px;
+    margin-bottom: 0;
+  }
+  .empty-state-art .badge {
+    font-size: 26px;
+  }
+}
+
 @media screen and (min-width: 900px) {
   .chips {
     flex-wrap: wrap;

@@ -4,6 +4,9 @@
   grid-template-columns: repeat(6, minmax(0, 1fr));
   gap: 16px 0;
 }
+.field-grid:not(:has(.field)) {
+  display: none;
+}
 .field-grid > * {
   grid-column: 1 / -1;
 }
@@ -89,7 +92,15 @@ input::file-selector-button {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
-  scroll-margin-bottom: 96px;
+  scroll-margin-bottom: 24px;
+}
+.form-footer.sticky {
+  position: sticky;
+  bottom: 0;
+  padding: 12px 0 calc(12px + env(safe-area-inset-bottom));
+  border-top: 1px solid var(--border);
+  background: var(--background);
+  scroll-margin-bottom: 0;
 }
 .form-footer .button {
   flex: 1 1 auto;
@@ -175,16 +186,6 @@ input::file-selector-button {
   }
   .filters .field:not(.search) {
     max-width: 320px;
-  }
-}
-
-@media (min-width: 900px) {
-  .form-footer.sticky {
-    position: sticky;
-    bottom: 0;
-    padding: 12px 0;
-    border-top: 1px solid var(--border);
-    background: var(--background);
   }
 }
 

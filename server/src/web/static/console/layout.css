@@ -5,7 +5,10 @@ body {
 }
 main {
   min-width: 0;
-  padding: 20px 16px calc(104px + env(safe-area-inset-bottom));
+  padding: 20px 16px calc(24px + env(safe-area-inset-bottom));
+}
+:where(.tab-bar) ~ main {
+  padding-bottom: calc(104px + env(safe-area-inset-bottom));
 }
 a:active,
 button:active {
@@ -66,17 +69,17 @@ button:active {
 .page-header {
   display: flex;
   flex-wrap: wrap;
-  align-items: center;
+  align-items: start;
   gap: 12px;
-  min-height: 46px;
 }
 .page-title {
   display: flex;
-  flex: 1 1 140px;
+  flex: 100 1 140px;
   flex-wrap: wrap;
   align-items: center;
   gap: 2px 12px;
   min-width: 0;
+  padding-block: 7px 2px;
 }
 .page-title h1 {
   min-width: 0;
@@ -121,6 +124,11 @@ button:active {
   white-space: nowrap;
 }
 @media (max-width: 699px) {
+  /* An action that wraps below the title takes the whole row. */
+  .page-header > :is(.actions, .button),
+  .page-header .actions .button {
+    flex-grow: 1;
+  }
   .page-header .actions:has(> :nth-child(2)) {
     display: grid;
     grid-template-columns: 1fr 1fr;
@@ -131,8 +139,14 @@ button:active {
   }
   .page-header .actions .button {
     padding-inline: 12px;
+    line-height: 18px;
     white-space: normal;
   }
+}
+/* A lower opacity would take the label's contrast below 4.5:1. */
+.button:hover:not(:active, :disabled) {
+  opacity: 1;
+  filter: brightness(0.95);
 }
 .button.danger-text {
   border-color: #fca5a5;
@@ -225,7 +239,7 @@ button:active {
 }
 
 @media print {
-  main {
+  .console main {
     padding: 0;
   }
   .skip-link {

@@ -49,6 +49,7 @@ video:not([hidden]) + .viewfinder {
   display: flex;
   align-items: end;
   gap: 8px;
+  scroll-margin-bottom: 96px;
 }
 .code-entry .field {
   flex: 1;
@@ -133,14 +134,17 @@ video:not([hidden]) + .viewfinder {
     padding-block: 12px;
   }
   .scan-result > .stack {
-    gap: 8px;
+    gap: 12px;
+  }
+  .scan-result .card {
+    padding-block: 12px;
   }
   .scan-result .badge {
     font-size: 32px;
   }
   .scan-result h2 {
     font-size: 30px;
-    line-height: 36px;
+    line-height: 30px;
   }
   .scan-result .detail-row {
     padding-block: 2px;

@@ -25,6 +25,12 @@ function setSubmitting(value) {
   form.querySelector('.code-entry button').disabled = value;
 }
 
+/** The banner moves the code's field down, where the tab bar could cover it. */
+function showError(banner) {
+  banner.hidden = false;
+  form.querySelector('.code-entry').scrollIntoView({ block: 'nearest' });
+}
+
 function showResult(dialog) {
   document.querySelector('.scan-result')?.remove();
   dialog.removeAttribute('open');
@@ -58,7 +64,7 @@ async function submitCheckIn(formData) {
       throw new Error(`Check-in answered status ${response.status}`);
     }
   } catch {
-    networkError.hidden = false;
+    showError(networkError);
   } finally {
     setSubmitting(false);
   }
@@ -98,7 +104,7 @@ async function startCamera() {
     });
     await video.play();
   } catch {
-    cameraError.hidden = false;
+    showError(cameraError);
     return;
   }
   cameraError.hidden = true;

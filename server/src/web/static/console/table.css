@@ -88,6 +88,9 @@ td.numeric {
     max-width: 100%;
     text-align: right;
   }
+  td.row-status:has(.caption) {
+    max-width: 42%;
+  }
   td:has(.actions) {
     margin-top: 6px;
   }
