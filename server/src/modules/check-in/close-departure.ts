@@ -1,44 +1,18 @@
-import { and, eq, inArray } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
-import { closedSlots, products } from '../../db/schema/catalog.ts';
 import type { Operator } from '../../db/schema/operators.ts';
 import { type Sale, sales } from '../../db/schema/sales.ts';
 import type { Dependencies } from '../../dependencies.ts';
-import { createNotFoundError, createValidationError } from '../../errors.ts';
+import { createValidationError } from '../../errors.ts';
 import { checkInText } from '../../i18n/check-in.ts';
 import { recordAuditEntry } from '../audit/record-audit-entry.ts';
-import { markSlotClosed, matchClosedSlot } from '../catalog/close-slot.ts';
-import type { ProductDeparture } from '../catalog/lock-slot.ts';
+import { markSlotClosed } from '../catalog/close-slot.ts';
 import { cancelUnpaidSale } from '../sales/cancel-unpaid-sale.ts';
 import { notifySeller } from '../sales/notify-sale.ts';
+import { matchOpenSales, previewClosure } from './preview-closure.ts';
 import { type Actor, recordSaleAction } from './record-sale-action.ts';
 import { refundLockedSale } from './refund-sale.ts';
 import { rescheduleLockedSale } from './reschedule-sale.ts';
 import type { Closure } from './schemas.ts';
-
-function matchOpenSales({ productId, date, slot }: ProductDeparture) {
-  return and(
-    eq(sales.productId, productId),
-    eq(sales.date, date),
-    eq(sales.slot, slot),
-    inArray(sales.state, ['awaiting_payment', 'paid']),
-  );
-}
-
-/** What closing `departure` now would affect. */
-export async function previewClosure(db: Database, departure: ProductDeparture) {
-  const [product] = await db.select().from(products).where(eq(products.id, departure.productId));
-  if (!product) throw createNotFoundError('Product');
-  const openSales = await db.select().from(sales).where(matchOpenSales(departure));
-  const paidSales = openSales.filter((sale) => sale.state === 'paid');
-  return {
-    product,
-    isClosed: (await db.$count(closedSlots, matchClosedSlot(departure))) > 0,
-    paidCount: paidSales.length,
-    paidMxn: paidSales.reduce((totalMxn, sale) => totalMxn + sale.totalMxn, 0),
-    unpaidCount: openSales.length - paidSales.length,
-  };
-}
 
 async function cancelLockedSale(tx: Database, actor: Actor, sale: Sale): Promise<void> {
   await cancelUnpaidSale(tx, sale, actor.now);

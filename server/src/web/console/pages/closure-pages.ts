@@ -3,7 +3,8 @@ import { addDays } from '../../../domain/calendar.ts';
 import { formatMoney } from '../../../domain/money.ts';
 import { getOperatorProduct } from '../../../modules/catalog/get-product.ts';
 import { reopenSlot } from '../../../modules/catalog/reopen-slot.ts';
-import { closeDeparture, previewClosure } from '../../../modules/check-in/close-departure.ts';
+import { closeDeparture } from '../../../modules/check-in/close-departure.ts';
+import { previewClosure } from '../../../modules/check-in/preview-closure.ts';
 import {
   closureSchema,
   departureSchema,
