@@ -104,6 +104,7 @@ a:hover {
 }
 .centered {
   text-align: center;
+  text-wrap: balance;
 }
 .multiline {
   white-space: pre-line;
