@@ -172,6 +172,20 @@ describe('the customer', () => {
     expect(screen.getByLabelText('Customer name')).toHaveDisplayValue('Emily Carter');
   });
 
+  it('submits again once a refused lead is removed', async () => {
+    await openForm({ prefill: { leadId: 'lead-1' } });
+    const fieldErrors = [{ path: 'leadId', code: 'lead_not_assigned', message: '' }];
+    mockApi.onPost('/sales').replyOnce(422, { code: 'validation_failed', fieldErrors });
+    mockApi.onPost('/sales').reply(201, createSale());
+    await submitForm();
+    await screen.findByText(/This lead is no longer yours/);
+    await pressButton(/Lead \(optional\)/);
+    await userEvent.press(await screen.findByRole('radio', { name: 'No lead' }));
+    await pressButton('Create payment link');
+    await waitForCreatedSale();
+    expect(getSentSales()[1]).toMatchObject({ leadId: null });
+  });
+
   it('asks before leaving typed input', async () => {
     await openForm();
     typeInto('Customer name', 'Emily');

@@ -21,7 +21,7 @@ import { PriceChangeSheet } from './price-change-sheet';
 import { ProductLine } from './product-line';
 import { hasTypedInput } from './sale-form-values';
 import { SaleTotals } from './sale-totals';
-import { useSaleForm } from './use-sale-form';
+import { type FormSection, useSaleForm } from './use-sale-form';
 
 interface SaleFormProps {
   product: Product;
@@ -35,11 +35,12 @@ export function SaleForm({ product, prefill, onCreated, onStartOver }: SaleFormP
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const scrollToDeparture = () => scrollRef.current?.scrollTo({ y: 0 });
+  const scrollToSection = (section: FormSection) =>
+    section === 'trip' ? scrollRef.current?.scrollTo({ y: 0 }) : scrollRef.current?.scrollToEnd();
   const { form, createdSaleId, priceChange, ...sale } = useSaleForm(
     product,
     prefill,
-    scrollToDeparture,
+    scrollToSection,
   );
   const party = useStore(form.store, ({ values }) => values.party);
   const hasDeparture = useStore(form.store, ({ values }) => values.departure !== null);

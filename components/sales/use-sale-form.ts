@@ -25,17 +25,22 @@ function hasUnknownOutcome(error: unknown): boolean {
   return error instanceof ApiError && error.isTransient && error.code !== 'offline';
 }
 
-function isDepartureRefusal(error: unknown): boolean {
-  if (!(error instanceof ApiError)) return false;
-  const hasFieldError = error.fieldErrors.some(({ path }) => path === 'date' || path === 'slot');
-  return hasFieldError || error.code === 'not_enough_seats';
+/** The ends of the form. They hold no text input, whose focus would scroll an error into view. */
+export type FormSection = 'trip' | 'lead';
+
+function findRefusedSection(error: unknown): FormSection | undefined {
+  if (!(error instanceof ApiError)) return undefined;
+  if (error.code === 'not_enough_seats') return 'trip';
+  const path = error.fieldErrors[0]?.path;
+  if (path === 'date' || path === 'slot' || path === 'children') return 'trip';
+  return path === 'leadId' ? 'lead' : undefined;
 }
 
 /** The sale form's state: its draft, its one idempotency key, and the outcome of its submit. */
 export function useSaleForm(
   product: Product,
   prefill: SalePrefill,
-  onDepartureRefused: () => void,
+  scrollToSection: (section: FormSection) => void,
 ) {
   const { t } = useTranslation();
   const locale = useLocale();
@@ -87,7 +92,8 @@ export function useSaleForm(
       completeSale(String(error.details?.saleId));
     } else if (!hasUnknownOutcome(error)) {
       showSubmitError(form, error);
-      if (isDepartureRefusal(error)) onDepartureRefused();
+      const section = findRefusedSection(error);
+      if (section) scrollToSection(section);
     }
   }
 
