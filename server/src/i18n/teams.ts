@@ -33,7 +33,7 @@ const es = {
   invitationInstructions: (email: string) =>
     `Para responder, entra a la app de Sacbé con ${email} y abre Perfil › Equipo. Si aún no tienes cuenta, se crea al entrar.`,
   invitationWarning: 'Si no esperabas esta invitación, ignora este correo.',
-  declinedTitle: (inviteeName: string) => `${inviteeName} rechazó tu invitación`,
+  declinedTitle: (inviteeEmail: string) => `${inviteeEmail} rechazó tu invitación`,
   declinedBody: (teamName: string) => `El reparto de ${teamName} sigue igual.`,
 };
 
@@ -61,7 +61,7 @@ const en: typeof es = {
   invitationInstructions: (email) =>
     `To answer, sign in to the Sacbé app with ${email} and open Profile › Team. If you have no account yet, signing in creates one.`,
   invitationWarning: 'If you did not expect this invitation, ignore this email.',
-  declinedTitle: (inviteeName) => `${inviteeName} declined your invitation`,
+  declinedTitle: (inviteeEmail) => `${inviteeEmail} declined your invitation`,
   declinedBody: (teamName) => `The splits of ${teamName} stay the same.`,
 };
 

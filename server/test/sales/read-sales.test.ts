@@ -111,10 +111,14 @@ describe('GET /sales/:id', () => {
     });
   });
 
-  it("is not found for another partner's sale or an unknown id", async () => {
+  it("is not found for another partner's sale", async () => {
     const sale = await createTestSale(server, await createTestPartner(server));
     const { api } = await createTestPartner(server);
     expect((await api.get(`/sales/${sale.id}`)).status).toBe(404);
+  });
+
+  it('is not found for an unknown id', async () => {
+    const { api } = await createTestPartner(server);
     expect((await api.get(`/sales/${randomUUID()}`)).status).toBe(404);
   });
 });

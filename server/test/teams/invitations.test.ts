@@ -174,13 +174,15 @@ describe('answering', () => {
     expect(responses.map((response) => response.status).sort()).toEqual([200, 409]);
   });
 
-  it("answers 404 for another address's invitation and for an unknown id", async () => {
+  it("answers 404 for another address's invitation", async () => {
     const { invitationPath } = await createInvitedTeam();
     const otherPartner = await createTestPartner(server);
     expect((await otherPartner.api.post(`${invitationPath}/accept`)).status).toBe(404);
-    expect((await otherPartner.api.post(`/team/invitations/${randomUUID()}/accept`)).status).toBe(
-      404,
-    );
+  });
+
+  it('answers 404 for an unknown invitation', async () => {
+    const { api } = await createTestPartner(server);
+    expect((await api.post(`/team/invitations/${randomUUID()}/accept`)).status).toBe(404);
   });
 
   it('tells the owner of a declined invitation', async () => {
