@@ -1,9 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { Screen, ScreenScrollView } from '@/components/ui/screen';
 import { SkeletonBlock, SkeletonCards } from '@/components/ui/skeleton';
+import { Column } from '@/components/ui/stack';
+import { radii, sizes, spacing } from '@/constants/theme';
 import { meQueryOptions, useSignOut } from '@/store/api/account';
 
 /** Shown between sign-in and the first answer to GET /me. */
@@ -18,7 +21,9 @@ export function AccountLoadingScreen() {
           query={query}
           skeleton={
             <>
-              <SkeletonBlock height={48} />
+              <Column style={styles.header}>
+                <SkeletonBlock height={sizes.touchTarget} radius={radii.pill} />
+              </Column>
               <SkeletonCards />
             </>
           }
@@ -30,3 +35,5 @@ export function AccountLoadingScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingTop: spacing.sm } });

@@ -17,6 +17,7 @@ import { useIsCompactWidth } from '@/hooks/use-is-compact-width';
 import { useOpenPage } from '@/hooks/use-open-page';
 
 const WELCOME_IMAGE = require('@/assets/images/welcome.jpg');
+const MIN_HERO_HEIGHT = 140;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
@@ -36,43 +37,47 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   );
 
   return (
-    <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
-      {isFocused && <StatusBar style="light" />}
-      <View style={styles.hero}>
-        <Image
-          source={WELCOME_IMAGE}
-          accessibilityLabel=""
-          contentFit="cover"
-          style={StyleSheet.absoluteFill}
-        />
-        <LinearGradient
-          colors={[colors.scrimLight, colors.transparent]}
-          style={[styles.scrim, { paddingTop: top + spacing.lg }]}
-        >
-          <Brand isInverse size={36} />
-        </LinearGradient>
-      </View>
-      <Column gap="md" style={[styles.panel, { paddingBottom }]}>
-        <Row gap="md" style={styles.promise}>
-          <IconBadge icon="cash" color="green" size={40} />
-          <Column fill>
-            <Text variant="label">{t('auth.promiseTitle')}</Text>
-            <Text variant="caption" color="textSecondary">
-              {t('auth.promiseMessage')}
-            </Text>
-          </Column>
-        </Row>
-        <Text role="heading" variant={isCompactWidth ? 'title' : 'display'}>
-          {t('auth.welcomeTitle')}
-        </Text>
-        <Text variant={isCompactWidth ? 'body' : 'input'} color="textSecondary">
-          {t('auth.welcomeMessage')}
-        </Text>
+    <View style={styles.screen}>
+      <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.content}>
+        {isFocused && <StatusBar style="light" />}
+        <View style={[styles.hero, { minHeight: top + MIN_HERO_HEIGHT }]}>
+          <Image
+            source={WELCOME_IMAGE}
+            accessibilityLabel=""
+            contentFit="cover"
+            style={StyleSheet.absoluteFill}
+          />
+          <LinearGradient
+            colors={[colors.scrimLight, colors.transparent]}
+            style={[styles.scrim, { paddingTop: top + spacing.lg }]}
+          >
+            <Brand isInverse size={36} />
+          </LinearGradient>
+        </View>
+        <Column gap="md" style={styles.panel}>
+          <Row gap="md" style={[styles.promise, !isCompactWidth && styles.insetPromise]}>
+            <IconBadge icon="cash" color="green" size={40} />
+            <Column fill>
+              <Text variant="label">{t('auth.promiseTitle')}</Text>
+              <Text variant="caption" color="textSecondary">
+                {t('auth.promiseMessage')}
+              </Text>
+            </Column>
+          </Row>
+          <Text role="heading" variant={isCompactWidth ? 'title' : 'display'}>
+            {t('auth.welcomeTitle')}
+          </Text>
+          <Text variant={isCompactWidth ? 'body' : 'input'} color="textSecondary">
+            {t('auth.welcomeMessage')}
+          </Text>
+        </Column>
+      </ScrollView>
+      {/* Outside the scroll view, so that large text cannot push the button out of sight. */}
+      <Column gap="lg" style={[styles.footer, { paddingBottom }]}>
         <Button
           icon="mail-outline"
           label={t('auth.continueWithEmail')}
           onPress={() => navigation.navigate('Email')}
-          style={styles.button}
         />
         <Text variant="caption" color="textSecondary" align="center">
           <Trans
@@ -81,14 +86,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           />
         </Text>
       </Column>
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { backgroundColor: colors.background },
+  screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, minHeight: 170, marginBottom: -radii.sheet },
+  hero: { flexGrow: 1, marginBottom: -radii.sheet },
   scrim: { paddingHorizontal: spacing.gutter, paddingBottom: 72 },
   panel: {
     paddingHorizontal: spacing.xxl,
@@ -99,11 +104,11 @@ const styles = StyleSheet.create({
   promise: {
     marginTop: -36,
     marginBottom: spacing.sm,
-    marginHorizontal: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.background,
     boxShadow: shadows.floating,
   },
-  button: { marginVertical: spacing.xs },
+  insetPromise: { marginHorizontal: spacing.sm },
+  footer: { paddingTop: spacing.lg, paddingHorizontal: spacing.xxl },
 });

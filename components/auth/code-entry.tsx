@@ -16,6 +16,8 @@ import { CODE_LENGTH, readCode } from './read-code';
 const RESEND_DELAY_MS = 30_000;
 const MAX_PASTE_LENGTH = 500;
 
+const isTransientError = (error: unknown) => error instanceof ApiError && error.isTransient;
+
 interface CodeEntryProps {
   verifyCode: (code: string) => Promise<unknown>;
   resendCode: () => Promise<unknown>;
@@ -29,6 +31,7 @@ export function CodeEntry({ verifyCode, resendCode, hasRequestFailed }: CodeEntr
   const [code, setCode] = useState('');
   const [error, setError] = useState<unknown>();
   const [isVerifying, setVerifying] = useState(false);
+  const isRefused = error !== undefined && !isTransientError(error);
   const now = useNow(1000);
   const [sentAt, setSentAt] = useState<Date | null>(now);
   const waitSeconds =
@@ -43,7 +46,7 @@ export function CodeEntry({ verifyCode, resendCode, hasRequestFailed }: CodeEntr
       setError(failure);
       AccessibilityInfo.announceForAccessibility(getErrorMessage(failure));
       // After a lost connection the code may still be right, so it stays for a retry.
-      if (!(failure instanceof ApiError && failure.isTransient)) setCode('');
+      if (!isTransientError(failure)) setCode('');
     });
     setVerifying(false);
   }
@@ -86,7 +89,7 @@ export function CodeEntry({ verifyCode, resendCode, hasRequestFailed }: CodeEntr
           <View
             key={index}
             aria-hidden
-            style={[styles.cell, !!error && styles.invalid, isFocused && styles.focused]}
+            style={[styles.cell, isRefused && styles.invalid, isFocused && styles.focused]}
           >
             <Text variant="title" maxFontSizeMultiplier={1.2}>
               {symbol}

@@ -52,7 +52,7 @@ export function IdentityForm({ header, rejectedSubmission }: IdentityFormProps) 
   const { t } = useTranslation();
   const { form, scrollRef, isPending, uploadProgress } = useIdentityForm(rejectedSubmission);
 
-  function recheckCurp() {
+  function revalidateCurp() {
     if (form.getFieldMeta('curp')?.errors.length) void form.validateField('curp', 'submit');
   }
 
@@ -82,7 +82,7 @@ export function IdentityForm({ header, rejectedSubmission }: IdentityFormProps) 
       <form.AppField
         name="birthDate"
         validators={requireValue(t('fieldErrors.required'))}
-        listeners={{ onChange: recheckCurp }}
+        listeners={{ onChange: revalidateCurp }}
       >
         {() => <BirthDateField />}
       </form.AppField>

@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
     minHeight: sizes.touchTarget,
+    paddingVertical: 10,
     paddingLeft: 14,
   },
   title: { flex: 1 },

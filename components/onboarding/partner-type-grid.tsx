@@ -7,15 +7,14 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
-import { playSelectionHaptic } from '@/utils/haptics';
 import { PARTNER_TYPE_BADGES } from './partner-type-badges';
 
-interface PartnerTypeGridProps {
+export interface PartnerTypeChoiceProps {
   value: PartnerType | null;
   onChange: (partnerType: PartnerType) => void;
 }
 
-export function PartnerTypeGrid({ value, onChange }: PartnerTypeGridProps) {
+export function PartnerTypeGrid({ value, onChange }: PartnerTypeChoiceProps) {
   const { t } = useTranslation();
   return (
     <Row wrap gap="md" align="stretch" role="radiogroup" aria-label={t('onboarding.typeTitle')}>
@@ -27,10 +26,7 @@ export function PartnerTypeGrid({ value, onChange }: PartnerTypeGridProps) {
             role="radio"
             aria-checked={isSelected}
             style={[styles.card, isSelected && styles.selected]}
-            onPress={() => {
-              playSelectionHaptic();
-              onChange(partnerType);
-            }}
+            onPress={() => onChange(partnerType)}
           >
             <IconBadge {...PARTNER_TYPE_BADGES[partnerType]} size={46} />
             <Text variant="label" style={styles.title}>
