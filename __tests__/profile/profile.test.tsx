@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 import type { PartnerType } from '@domain/partner';
@@ -6,6 +6,7 @@ import { EditProfileScreen } from '@/app/profile/edit-profile-screen';
 import { HelpScreen } from '@/app/profile/help-screen';
 import { ProfileScreen } from '@/app/profile/profile-screen';
 import { queryClient } from '@/store/query-client';
+import { pressControl } from '../catalog/press-control';
 import { createPage, getRequestBodies, mockApi } from '../support/mock-api';
 import { createUser, getCurrentRoute, renderScreen } from '../support/render';
 
@@ -15,9 +16,6 @@ const PAYOUT_PROFILE = {
   wantsCfdi: false,
   missingCfdiFields: ['rfc'],
 };
-
-const pressButton = async (name: string | RegExp) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 describe('ProfileScreen', () => {
   it('shows only the bank and the last digits of the CLABE', async () => {
@@ -29,13 +27,13 @@ describe('ProfileScreen', () => {
   it('warns a partner who wants a CFDI and has no RFC (acceptance check 9)', async () => {
     mockApi.onGet('/payout-profile').reply(200, { ...PAYOUT_PROFILE, wantsCfdi: true });
     await renderScreen(ProfileScreen, { routeNames: ['TaxData'] });
-    await pressButton(/RFC.*CFDI/);
+    await pressControl(/RFC.*CFDI/);
     expect(getCurrentRoute()?.name).toBe('TaxData');
   });
 
   it('leads an unverified partner to verification', async () => {
     await renderScreen(ProfileScreen, { me: { kycState: 'none' }, routeNames: ['Identity'] });
-    await pressButton(/Verify your identity to start selling/);
+    await pressControl(/Verify your identity to start selling/);
     expect(getCurrentRoute()?.name).toBe('Identity');
   });
 
@@ -49,8 +47,8 @@ describe('ProfileScreen', () => {
 
   it('switches the language', async () => {
     await renderScreen(ProfileScreen);
-    await pressButton(/Language/);
-    await userEvent.press(await screen.findByRole('radio', { name: 'Español' }));
+    await pressControl(/Language/);
+    await pressControl('Español', 'radio');
     expect(await screen.findByText('Preferencias')).toBeOnTheScreen();
   });
 });
@@ -63,20 +61,28 @@ describe('EditProfileScreen', () => {
   it('saves a new type and zone, then leaves', async () => {
     mockApi.onPatch('/me').reply(200, createUser({ partnerType: 'guide', zone: 'Tulum' }));
     await renderScreen(EditProfileScreen);
-    await userEvent.press(await screen.findByRole('radio', { name: 'Tulum' }));
-    await pressButton(/What you do/);
-    await userEvent.press(await screen.findByRole('radio', { name: /Guide/ }));
-    await pressButton('Save');
+    await pressControl('Tulum', 'radio');
+    await pressControl(/What you do/);
+    await pressControl(/Guide/, 'radio');
+    await pressControl('Save');
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('Tabs'));
     expect(getRequestBodies('patch', '/me')).toEqual([
       { name: 'Valeria Ríos', partnerType: 'guide', zone: 'Tulum' },
     ]);
   });
 
+  it('shows a refusal of the name under its field', async () => {
+    const fieldErrors = [{ path: 'name', code: 'required', message: '' }];
+    mockApi.onPatch('/me').reply(422, { code: 'validation_failed', fieldErrors });
+    await renderScreen(EditProfileScreen);
+    await pressControl('Save');
+    expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
+  });
+
   it('refuses a blank name', async () => {
     await renderScreen(EditProfileScreen);
     fireEvent.changeText(screen.getByLabelText('Your name'), '  ');
-    await pressButton('Save');
+    await pressControl('Save');
     expect(await screen.findByText('Fill in this field.')).toBeOnTheScreen();
   });
 
@@ -101,20 +107,20 @@ describe('HelpScreen', () => {
 
   it('expands an answer', async () => {
     await renderScreen(HelpScreen);
-    await pressButton('Why is my payout on hold?');
+    await pressControl('Why is my payout on hold?');
     expect(screen.getByText(/Your CLABE is missing/)).toBeOnTheScreen();
   });
 
   it('opens a chat with support', async () => {
     await renderScreen(HelpScreen);
     await waitFor(() => expect(queryClient.getQueryData(['support'])).toBeDefined());
-    await pressButton('Contact support');
+    await pressControl('Contact support');
     expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('wa.me/529985550100'));
   });
 
   it("opens the privacy notice in the app's language", async () => {
     await renderScreen(HelpScreen);
-    await pressButton('Privacy notice');
+    await pressControl('Privacy notice');
     expect(openBrowserAsync).toHaveBeenCalledWith('https://api.sacbe.test/privacy?lang=en');
   });
 });

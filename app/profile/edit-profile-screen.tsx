@@ -1,10 +1,13 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseName } from '@domain/input';
-import type { ScreenProps } from '@/app/navigation/routes';
 import { DiscardGuard } from '@/components/form/discard-guard';
 import { FormScreen } from '@/components/form/form-screen';
-import { FORM_DEFAULTS, useAppForm, validateWith } from '@/components/form/use-app-form';
+import {
+  FORM_DEFAULTS,
+  showSubmitError,
+  useAppForm,
+  validateWith,
+} from '@/components/form/use-app-form';
 import { DisplayNameField } from '@/components/onboarding/display-name-field';
 import { ZoneField } from '@/components/onboarding/zone-field';
 import { PartnerTypeField } from '@/components/profile/partner-type-field';
@@ -13,39 +16,28 @@ import { Button } from '@/components/ui/button';
 import { OfflineBanner } from '@/components/ui/offline-banner';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { usePartnerType } from '@/hooks/use-partner-type';
+import { useSaveAndClose } from '@/hooks/use-save-and-close';
 import { useMe, useUpdateMe } from '@/store/api/account';
-import { invalidateQueryRoots } from '@/store/query-client';
-import { showToast } from '@/utils/toast';
 
-export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
+export function EditProfileScreen() {
   const { t } = useTranslation();
   const { name, zone, email } = useMe();
   const partnerType = usePartnerType();
-  const { mutate: updateMe, isPending, isSuccess } = useUpdateMe();
+  const updateMe = useUpdateMe({ hasInlineError: true });
+  const { saveAndClose, isSaving } = useSaveAndClose(updateMe, t('profile.saved'));
   const form = useAppForm({
     ...FORM_DEFAULTS,
     defaultValues: { name, partnerType, zone: zone ?? '' },
-    onSubmit: ({ value }) =>
-      updateMe(
-        { ...value, zone: value.zone || undefined },
-        {
-          onSuccess() {
-            showToast({ tone: 'success', title: t('profile.saved') });
-            void invalidateQueryRoots('getting-started', 'personal-page', 'team');
-          },
-        },
+    onSubmit: ({ value, formApi }) =>
+      saveAndClose({ ...value, zone: value.zone || undefined }, (error) =>
+        showSubmitError(formApi, error),
       ),
   });
-
-  // Leaves only after the render that turns the discard guard off.
-  useEffect(() => {
-    if (isSuccess) navigation.goBack();
-  }, [isSuccess, navigation]);
 
   return (
     <FormScreen
       header={<ScreenHeader title={t('profile.edit')} />}
-      footer={<Button label={t('common.save')} isPending={isPending} onPress={form.handleSubmit} />}
+      footer={<Button label={t('common.save')} isPending={isSaving} onPress={form.handleSubmit} />}
     >
       <OfflineBanner />
       <form.AppField name="name" validators={validateWith(parseName)}>
@@ -61,7 +53,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
       </form.Field>
       <Banner tone="neutral" icon="mail-outline" message={t('profile.signedInAs', { email })} />
       <form.Subscribe selector={(state) => state.isDefaultValue}>
-        {(isDefaultValue) => <DiscardGuard hasUnsavedInput={!isDefaultValue && !isSuccess} />}
+        {(isDefaultValue) => <DiscardGuard hasUnsavedInput={!isDefaultValue && !isSaving} />}
       </form.Subscribe>
     </FormScreen>
   );

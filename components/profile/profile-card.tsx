@@ -23,7 +23,10 @@ export function ProfileCard({ onPress }: { onPress: () => void }) {
   const { name, zone, kycState } = useMe();
   const typeTitle = t(`onboarding.types.${usePartnerType()}.shortTitle`);
   const subtitle = zone ? `${typeTitle} · ${zone}` : typeTitle;
-  const stateLabel = t(`identity.states.${kycState}`);
+  // Beside a name, the Spanish adjective alone would read as the partner's gender.
+  const stateLabel = t(
+    kycState === 'approved' ? 'profile.verified' : `identity.states.${kycState}`,
+  );
   return (
     <Card
       accessibilityLabel={`${t('profile.edit')}: ${name}, ${subtitle}, ${stateLabel}`}

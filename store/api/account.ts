@@ -1,5 +1,5 @@
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
-import { PERSISTED, queryClient } from '../query-client';
+import { invalidateQueryRoots, PERSISTED, queryClient } from '../query-client';
 import { reportError } from '../report-error';
 import { endSession, startSession } from '../session';
 import { api, type BodyOf, type Schemas } from './client';
@@ -25,7 +25,10 @@ export function useMe(): User {
 export function useUpdateMe({ hasInlineError = false } = {}) {
   return useMutation({
     mutationFn: (body: BodyOf<'patch', '/me'>) => api.patch('/me', { body }),
-    onSuccess: (user) => queryClient.setQueryData(meQueryOptions.queryKey, user),
+    onSuccess(user) {
+      queryClient.setQueryData(meQueryOptions.queryKey, user);
+      void invalidateQueryRoots('getting-started', 'personal-page', 'team');
+    },
     meta: { hasInlineError },
   });
 }
