@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PayoutAccountScreen } from '@/app/payout-profile/payout-account-screen';
 import { TaxDataScreen } from '@/app/payout-profile/tax-data-screen';
 import type { PayoutProfile } from '@/store/api/payout-profile';
@@ -106,6 +106,15 @@ describe('tax data', () => {
     fireEvent.changeText(await renderTaxData(TAX_DATA_WITHOUT_RFC), 'HCO150622AB1');
     await pressControl('Save tax data');
     expect(await screen.findByText(/doesn’t apply to your kind of RFC/)).toBeOnTheScreen();
+  });
+
+  it("clears the regime's error when the RFC is corrected", async () => {
+    const rfcInput = await renderTaxData(TAX_DATA_WITHOUT_RFC);
+    fireEvent.changeText(rfcInput, 'HCO150622AB1');
+    await pressControl('Save tax data');
+    const error = await screen.findByText(/doesn’t apply to your kind of RFC/);
+    fireEvent.changeText(rfcInput, 'RIGV920314K73');
+    await waitFor(() => expect(error).not.toBeOnTheScreen());
   });
 
   it('saves the tax fields without the CLABE', async () => {

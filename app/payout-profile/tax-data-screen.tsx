@@ -65,8 +65,16 @@ function TaxDataForm({ profile }: { profile: PayoutProfile }) {
   const values = useStore(form.store, (state) => state.values);
   const isEdited = useStore(form.store, (state) => !state.isDefaultValue);
   const rfc = toValidRfc(values.rfc);
-  const validateRegime = ({ value }: { value: string }) =>
-    value && !isRegimeAllowed(value, rfc) ? t('fieldErrors.tax_regime_mismatch') : undefined;
+
+  function validateRegime({ value }: { value: string }) {
+    const isAllowed = value === '' || isRegimeAllowed(value, toValidRfc(form.state.values.rfc));
+    return isAllowed ? undefined : t('fieldErrors.tax_regime_mismatch');
+  }
+
+  function revalidateRegime() {
+    if (form.getFieldMeta('taxRegime')?.errors.length)
+      void form.validateField('taxRegime', 'submit');
+  }
 
   return (
     <FormScreen
@@ -90,7 +98,11 @@ function TaxDataForm({ profile }: { profile: PayoutProfile }) {
         )}
       </form.Field>
       <Text color="textSecondary">{t('taxData.instructions')}</Text>
-      <form.AppField name="rfc" validators={validateWith(allowBlank(parseRfcFormat))}>
+      <form.AppField
+        name="rfc"
+        validators={validateWith(allowBlank(parseRfcFormat))}
+        listeners={{ onChange: revalidateRegime }}
+      >
         {(field) => (
           <field.TextField
             label={t('taxData.rfc')}
