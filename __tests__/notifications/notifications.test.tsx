@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addMilliseconds, DAY_MS } from '@domain/calendar';
 import { NotificationsScreen } from '@/app/notifications/notifications-screen';
 import { NotificationBell } from '@/components/notifications/notification-bell';
@@ -57,7 +57,9 @@ describe('the inbox', () => {
   it('marks an opened notification as read', async () => {
     await renderInbox([createNotification()]);
     await pressControl(/^Unread\. New lead/);
-    expect(getRequestBodies('post', '/notifications/notification-1/read')).toHaveLength(1);
+    await waitFor(() =>
+      expect(getRequestBodies('post', '/notifications/notification-1/read')).toHaveLength(1),
+    );
   });
 
   it('marks every notification as read', async () => {

@@ -126,6 +126,7 @@ describe('the display name', () => {
 
   it('is not sent when blank', async () => {
     await saveName(' ');
+    await screen.findByText('Fill in this field.');
     expect(mockApi.history.patch).toHaveLength(0);
   });
 

@@ -8,6 +8,8 @@ import {
 import { createTestSale, payTestSale } from '../../server/test/support/sale-factories.ts';
 import { createTestTeam } from '../../server/test/support/team-factories.ts';
 import { test } from '../support/fixtures.ts';
+import { enlargeText } from '../support/large-text.ts';
+import { enterMailedCode } from '../support/onboarding-steps.ts';
 
 const NAMES = { en: 'Valeria Ríos', es: 'María Guadalupe Hernández de la Torre' };
 
@@ -75,6 +77,25 @@ test('profile states', async ({ app, server, capture }) => {
   await capture('profile-state-loading');
 });
 
+test('large text', async ({ app, server, capture }) => {
+  await createTestProduct(server);
+  const account = { locale: app.locale, name: NAMES[app.locale], partnerType: 'agency' } as const;
+  await app.open(await createTestPartner(server, account));
+  await app.getText(app.translate('gettingStarted.titles.agency')).waitFor();
+  await enlargeText(app.page);
+  await capture('audience-catalog-large-text');
+
+  await app.openTab('Profile');
+  await app.getText(app.translate('profile.addClabe')).waitFor();
+  await enlargeText(app.page);
+  await capture('profile-large-text');
+
+  await app.navigate('Help');
+  await app.getText(app.translate('help.moneyTitle')).waitFor();
+  await enlargeText(app.page);
+  await capture('profile-help-large-text');
+});
+
 test('account deletion', async ({ app, server, capture }) => {
   const { owner } = await createTestTeam(server);
   const sale = await createTestSale(server, owner);
@@ -106,10 +127,9 @@ test('account deletion', async ({ app, server, capture }) => {
   await app.getButton(app.translate('accountDeletion.action')).click();
   await capture('deletion-confirmation');
   await app.getButton(app.translate('accountDeletion.confirm')).click();
-  const codeInput = app.getInput(app.translate('auth.codeLabel'));
-  await codeInput.waitFor();
+  await app.getInput(app.translate('auth.codeLabel')).waitFor();
   await capture('deletion-code');
-  await codeInput.fill(server.inbox.getLatestCode(partner.email));
+  await enterMailedCode(app, server, partner.email);
   await app.getText(app.translate('accountDeletion.deleted')).waitFor();
   await capture('deletion-done');
 });

@@ -9,20 +9,18 @@ const TEXT_SCALE = 1.3;
 export async function enlargeText(page: Page): Promise<void> {
   await page.evaluate((scale) => {
     const elements = document.querySelectorAll<HTMLElement>(
-      ':is([dir="auto"], input, textarea):not([data-enlarged])',
+      ':is([dir="auto"], [dir="auto"] :is(span, a), input, textarea):not([data-enlarged])',
     );
     // Read every size before writing one, so that no text inherits an enlarged size.
-    const texts = [...elements].map((element) => {
+    const texts = Array.from(elements, (element) => {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
       return { element, fontFamily, fontSize, lineHeight };
     });
     for (const { element, fontFamily, fontSize, lineHeight } of texts) {
       if (/ionicons/i.test(fontFamily)) continue;
       element.dataset.enlarged = '';
-      for (const text of [element, ...element.querySelectorAll<HTMLElement>('span, a')]) {
-        text.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-        if (lineHeight !== 'normal') text.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-      }
+      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
     }
   }, TEXT_SCALE);
 }

@@ -8,13 +8,17 @@ const PHOTO_PATH = fileURLToPath(new URL('../../assets/images/welcome.jpg', impo
 
 type PhotoName = 'idPhoto' | 'selfie';
 
+/** Waits for the first code mailed to `email`, and types it. */
+export async function enterMailedCode(app: AppDriver, server: TestServer, email: string) {
+  await expect.poll(() => server.inbox.getLatestCode(email)).not.toBe('');
+  await app.getInput(app.translate('auth.codeLabel')).fill(server.inbox.getLatestCode(email));
+}
+
 export async function signInWithEmail(app: AppDriver, server: TestServer, email: string) {
   await app.getButton(app.translate('auth.continueWithEmail')).click();
   await app.getInput(app.translate('common.email')).fill(email);
   await app.getButton(app.translate('auth.sendCode')).click();
-  const codeInput = app.getInput(app.translate('auth.codeLabel'));
-  await codeInput.waitFor();
-  await codeInput.fill(server.inbox.getLatestCode(email));
+  await enterMailedCode(app, server, email);
 }
 
 /** Steps 1 and 2, as a concierge in Cancún. */

@@ -99,3 +99,24 @@ test('a new address is onboarded, rejected, resubmits, is approved and makes a f
   await fillSaleForm(app);
   expect(await submitSaleForm(app)).toContain(`${server.url}/pay/`);
 });
+
+test('the catalog follows the type and zone that a partner saves in Profile', async ({
+  app,
+  server,
+}) => {
+  await createTestProduct(server);
+  await createTestProduct(server, { zone: 'Tulum', partnerTypes: ['guide'] });
+  await app.open(await createTestPartner(server, { partnerType: 'concierge', zone: 'Cancún' }));
+  await app.getText('Sell from your desk').waitFor();
+
+  await app.openTab('Profile');
+  await app.getButton(/^Edit profile/).click();
+  await app.page.getByRole('radio', { name: 'Tulum' }).click();
+  await app.getButton(/^What you do/).click();
+  await app.page.getByRole('radio', { name: /Guide/ }).click();
+  await app.getButton('Save').click();
+  await app.openTab('Catalog');
+
+  await expect(app.getText('Picked for guides')).toBeVisible();
+  await expect(app.getText('Sell on every tour')).toBeVisible();
+});
