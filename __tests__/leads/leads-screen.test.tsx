@@ -71,13 +71,18 @@ describe('the list', () => {
   });
 });
 
-describe('searching offline', () => {
-  async function searchOffline(text: string) {
-    const otherLead = createLead({ id: 'other', name: 'Chloé Martin', phone: '+33612345678' });
+describe('the stored leads, offline', () => {
+  async function renderOffline() {
+    const phone = '+33612345678';
+    const otherLead = createLead({ id: 'other', name: 'Chloé Martin', phone, state: 'contacted' });
     mockLeadList([createLead(), otherLead]);
     await renderLeads();
     await waitForQueries();
     setOnline(false);
+  }
+
+  async function searchOffline(text: string) {
+    await renderOffline();
     await pressControl('Search leads');
     fireEvent.changeText(screen.getByRole('searchbox'), text);
   }
@@ -89,6 +94,12 @@ describe('searching offline', () => {
 
   it.each(['martin chloe', '6 12 34'])('finds a stored lead by "%s"', async (text) => {
     await searchOffline(text);
+    await waitFor(() => expect(listContactLabels()).toEqual(['Contact Chloé Martin']));
+  });
+
+  it('fills a filter that was never loaded', async () => {
+    await renderOffline();
+    await pressControl('Contacted', 'radio');
     await waitFor(() => expect(listContactLabels()).toEqual(['Contact Chloé Martin']));
   });
 

@@ -89,5 +89,5 @@ export function LeadsScreen() {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  controls: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });

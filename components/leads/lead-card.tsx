@@ -32,7 +32,7 @@ export const LeadCard = memo(function LeadCard({ lead }: { lead: Lead }) {
           name={lead.name}
           tone={hasFollowUpByToday(lead, now) ? 'warning' : LEAD_STATE_TONES[lead.state]}
         />
-        <Column fill>
+        <Column fill style={styles.details}>
           <Row wrap gap="xs" justify="space-between">
             <Text variant="label" numberOfLines={2} style={styles.name}>
               {lead.name}
@@ -73,7 +73,8 @@ export const LeadCard = memo(function LeadCard({ lead }: { lead: Lead }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.md },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  details: { gap: 2 },
   name: { flexShrink: 1 },
   interest: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
 });

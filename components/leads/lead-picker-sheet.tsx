@@ -52,7 +52,7 @@ function LeadPicker({ selectedLeadId, onSelect }: LeadPickerProps) {
       )}
       {query.data?.length === 0 && (
         <Text color="textSecondary" align="center">
-          {t(q ? 'leads.noResultsMessage' : 'leads.picker.empty')}
+          {t(q ? 'leads.picker.noResults' : 'leads.picker.empty')}
         </Text>
       )}
       <NextPageButton query={query} />

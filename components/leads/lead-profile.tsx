@@ -37,7 +37,7 @@ export function LeadProfile({ lead, maxEarningMxn }: { lead: Lead; maxEarningMxn
 
   return (
     <Column gap="md">
-      <Row gap="md">
+      <Row gap="md" align={isCompact ? 'flex-start' : 'center'}>
         <Avatar name={lead.name} size={isCompact ? 44 : 56} tone={tone} />
         <Column fill>
           <Row wrap gap="xs" justify="space-between">

@@ -8,6 +8,7 @@ import { createTestSale } from '../../server/test/support/sale-factories.ts';
 import type { TestServer } from '../../server/test/support/test-server.ts';
 import type { AppDriver } from '../support/app-driver.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { enlargeText } from '../support/large-text.ts';
 
 async function seedCatalog(server: TestServer) {
   const productIds = await seedDemoCatalog(server.dependencies, await createTestOperator(server));
@@ -30,6 +31,16 @@ function scrollToText(app: AppDriver, key: string) {
     element.style.scrollMarginTop = '76px';
     element.scrollIntoView();
   });
+}
+
+/** Sends touch events, because a mouse would start the browser's own drag of the image. */
+async function dragLeft({ page }: AppDriver, { x: startX, y }: { x: number; y: number }) {
+  const session = await page.context().newCDPSession(page);
+  for (let x = startX; x > 0; x -= 20) {
+    const type = x === startX ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }
 
 test('browsing', async ({ app, server, capture }) => {
@@ -91,6 +102,8 @@ test('product', async ({ app, server, capture }) => {
   await capture('product-viewer');
   await app.page.mouse.dblclick(160, 290);
   await capture('product-viewer-zoomed');
+  await dragLeft(app, { x: 300, y: 290 });
+  await capture('product-viewer-panned');
   await pressButton(app, 'common.close');
 
   await app.page
@@ -190,8 +203,12 @@ test('departures', async ({ app, server, capture }) => {
 test('shortcuts of a driver', async ({ app, server, capture }) => {
   const products = await seedCatalog(server);
   const partner = await createTestPartner(server, { locale: app.locale, partnerType: 'driver' });
-  const product = await createTestProduct(server);
-  await createTestSale(server, partner, { productId: product.id });
+  const dailyProducts = products.filter(
+    ({ operatingDaysOfWeek }) => (operatingDaysOfWeek?.length ?? 7) === 7,
+  );
+  for (const { id, slots } of dailyProducts.slice(0, 2)) {
+    await createTestSale(server, partner, { productId: id, slot: slots[0] });
+  }
   await partner.api.put(`/favourites/${products[0]?.id}`).expect(204);
   await app.open(partner);
   await scrollToText(app, 'catalog.sellAgain');
@@ -203,4 +220,19 @@ test('shortcuts of a driver', async ({ app, server, capture }) => {
   await pressButton(app, 'common.back');
   await expect(app.getText(app.translate('catalog.empty.favouritesTitle'))).toBeVisible();
   await capture('catalog-favourites-empty');
+});
+
+test('large text', async ({ app, server, capture }) => {
+  const [product] = await seedCatalog(server);
+  await app.open(await createTestPartner(server, { locale: app.locale }));
+  await scrollToText(app, 'catalog.moreExperiences');
+  await enlargeText(app.page);
+  await capture('catalog-large-text');
+
+  await app.navigate('Product', { productId: product?.id });
+  await expect(app.page.getByRole('radio', { name: /\d\d:\d\d/ }).first()).toBeAttached();
+  await enlargeText(app.page);
+  await capture('product-large-text');
+  await scrollToText(app, 'catalog.party.children');
+  await capture('product-large-text-party');
 });

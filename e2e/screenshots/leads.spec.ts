@@ -11,6 +11,7 @@ import { createTestSale, payTestSale } from '../../server/test/support/sale-fact
 import type { TestServer } from '../../server/test/support/test-server.ts';
 import type { AppDriver } from '../support/app-driver.ts';
 import { expect, test } from '../support/fixtures.ts';
+import { enlargeText } from '../support/large-text.ts';
 
 const TRAVELLERS = {
   en: { name: 'Olivia Walsh', phone: '+14165550123' },
@@ -23,22 +24,44 @@ const TRAVELLERS = {
   },
 } as const;
 
+const INTERESTS = {
+  party: { en: 'Bachelor party', es: 'Despedida de soltero' },
+  dinner: { en: 'Anniversary dinner', es: 'Cena de aniversario' },
+  dive: { en: 'First dive, not certified', es: 'Primer buceo, sin certificación' },
+  transfer: { en: 'Airport transfer', es: 'Traslado del aeropuerto' },
+  sail: { en: 'Private catamaran, sunset', es: 'Catamarán privado al atardecer' },
+};
+const NOTES = {
+  en: 'Hotel Coral, room 412.\nKids: 6, 9.',
+  es: 'Hotel Coral, habitación 412.\nNiños: 6 y 9.',
+};
+
 async function seedLeadList(server: TestServer, partner: TestPartner, app: AppDriver) {
-  const createLead = (name: string, interest: string, arrivalDate: string, partySize = 2) =>
-    createTestLead(server, partner, { name, interest, arrivalDate, partySize });
+  const createLead = (
+    name: string,
+    interest: keyof typeof INTERESTS,
+    arrivalDate: string,
+    partySize = 2,
+  ) =>
+    createTestLead(server, partner, {
+      name,
+      interest: INTERESTS[interest][app.locale],
+      arrivalDate,
+      partySize,
+    });
   const updateLead = (lead: { id: string }, changes: object) =>
     partner.api.patch(`/leads/${lead.id}`).send(changes).expect(200);
   const getTimeIn = (delayMs: number) => addMilliseconds(server.clock.getTime(), delayMs);
 
-  const dueLead = await createLead('Noah Fischer', 'Bachelor party', '2027-01-22', 9);
+  const dueLead = await createLead('Noah Fischer', 'party', '2027-01-22', 9);
   await updateLead(dueLead, { state: 'contacted', followUpAt: getTimeIn(MINUTE_MS) });
-  const soonLead = await createLead('Mateo Silva', 'Anniversary dinner', '2027-01-14');
+  const soonLead = await createLead('Mateo Silva', 'dinner', '2027-01-14');
   await updateLead(soonLead, { state: 'contacted', followUpAt: getTimeIn(5 * HOUR_MS) });
-  const laterLead = await createLead('Jonas Berg', 'First dive, not certified', '2027-02-02');
+  const laterLead = await createLead('Jonas Berg', 'dive', '2027-02-02');
   await updateLead(laterLead, { state: 'contacted' });
-  const lostLead = await createLead('Chloé Martin', 'Airport transfer', '2027-01-16');
+  const lostLead = await createLead('Chloé Martin', 'transfer', '2027-01-16');
   await updateLead(lostLead, { state: 'lost', lostReason: 'booked_elsewhere' });
-  await createLead('Hana Kim', 'Private catamaran, sunset', '2027-01-24', 6);
+  await createLead('Hana Kim', 'sail', '2027-01-24', 6);
   server.clock.advance(20 * MINUTE_MS);
   await createTestLead(server, partner, TRAVELLERS[app.locale]);
   server.clock.advance(12 * MINUTE_MS);
@@ -137,7 +160,7 @@ test('lead and its sheets', async ({ app, server, capture }) => {
 
   await pressButton('leads.note.add');
   await capture('leads-sheet-note');
-  await app.getInput(app.translate('leads.note.label')).fill('Hotel Coral, room 412.\nKids: 6, 9.');
+  await app.getInput(app.translate('leads.note.label')).fill(NOTES[app.locale]);
   const stopFailing = await app.breakRoute('/leads/*/notes', 'error');
   await pressButton('leads.note.save');
   await expect(app.getText(app.translate('errors.internal_error'))).toBeVisible();
@@ -172,7 +195,7 @@ test('lead picker in the sale form', async ({ app, server, capture }) => {
 
   const searchField = app.page.getByRole('searchbox').last();
   await searchField.fill('zanzibar');
-  await expect(app.getText(app.translate('leads.noResultsMessage'))).toBeVisible();
+  await expect(app.getText(app.translate('leads.picker.noResults'))).toBeVisible();
   await capture('leads-sheet-picker-empty');
   await app.breakRoute('/leads', 'error');
   await searchField.fill('nobody');
@@ -183,7 +206,10 @@ test('lead picker in the sale form', async ({ app, server, capture }) => {
 test('lead that changes while it is open', async ({ app, server, capture }) => {
   const partner = await createTestPartner(server, { locale: app.locale });
   const lead = await createTestLead(server, partner, TRAVELLERS[app.locale]);
-  const otherLead = await createTestLead(server, partner, { name: 'Hana Kim' });
+  const otherLead = await createTestLead(server, partner, {
+    name: 'Hana Kim',
+    interest: INTERESTS.sail[app.locale],
+  });
   await createTestSale(server, partner, { leadId: lead.id, slot: '14:00' });
   const sale = await createTestSale(server, partner, { leadId: lead.id });
 
@@ -204,6 +230,8 @@ test('lead that changes while it is open', async ({ app, server, capture }) => {
   await expect(app.getText(app.translate('leads.wonTitle'))).toBeVisible();
   await app.page.getByTestId('toast').waitFor({ state: 'hidden' });
   await capture('leads-detail-won');
+  await app.getText(app.translate('leads.sales')).evaluate((element) => element.scrollIntoView());
+  await capture('leads-detail-sales');
   await app.getButton(app.translate('leads.message.choose')).click();
   await capture('leads-sheet-message-won');
   await app.getButton(app.translate('common.close')).click();
@@ -215,10 +243,31 @@ test('lead that changes while it is open', async ({ app, server, capture }) => {
   await app.setOffline(false);
 
   await app.getButton(app.translate('leads.note.add')).click();
-  await app.getInput(app.translate('leads.note.label')).fill('Prefers the sunset departure');
+  await app.getInput(app.translate('leads.note.label')).fill(NOTES[app.locale]);
   const operator = await createTestOperator(server);
   const { id: assignedTo } = await createTestPartner(server);
   await operator.api.patch(`/operator/leads/${otherLead.id}`).send({ assignedTo }).expect(200);
   await expect(app.getText(app.translate('leads.reassignedTitle'))).toBeVisible();
   await capture('leads-detail-reassigned');
+});
+
+test('large text', async ({ app, server, capture }) => {
+  await seedDemoCatalog(server.dependencies, await createTestOperator(server));
+  const partner = await createTestPartner(server, { locale: app.locale });
+  await createTestLead(server, partner, TRAVELLERS[app.locale]);
+  await app.open(partner);
+  await app.openTab('Leads');
+  const name = app.getText(TRAVELLERS[app.locale].name);
+  await expect(name).toBeVisible();
+  await enlargeText(app.page);
+  await capture('leads-list-large-text');
+
+  await name.click();
+  await expect(app.getText(app.translate('leads.activity.assigned'))).toBeVisible();
+  await enlargeText(app.page);
+  await capture('leads-detail-large-text');
+  await app
+    .getText(app.translate('leads.markLost'))
+    .evaluate((element) => element.scrollIntoView());
+  await capture('leads-detail-large-text-matches');
 });

@@ -7,7 +7,7 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import { type ContactChannel, LEAD_URGENCIES, type LeadFilter } from '@domain/lead';
+import { type ContactChannel, isLeadOpen, LEAD_URGENCIES, type LeadFilter } from '@domain/lead';
 import { searchLeads } from '@domain/lead-search';
 import { invalidateQueryRoots, PERSISTED, queryClient } from '../query-client';
 import { api, type BodyOf, type Schemas } from './client';
@@ -20,13 +20,19 @@ export type LeadCounts = Schemas['LeadCounts'];
 
 const LIST_KEY = ['leads', 'list'];
 
+interface LeadCriteria {
+  /** Absent for open and closed leads alike. */
+  state?: LeadFilter;
+  q?: string;
+}
+
 type LeadPages = InfiniteData<Page<Lead>, string | undefined>;
 
 /** The leads of the cached lists, each once, as the most recently loaded list has it. */
-function listCachedLeads(state?: LeadFilter): Lead[] {
+function listCachedLeads(): Lead[] {
   const oldestFirstLeads = queryClient
     .getQueryCache()
-    .findAll({ queryKey: state ? [...LIST_KEY, state] : LIST_KEY })
+    .findAll({ queryKey: LIST_KEY })
     .sort((first, second) => first.state.dataUpdatedAt - second.state.dataUpdatedAt)
     .flatMap(({ queryKey }) => queryClient.getQueryData<LeadPages>(queryKey)?.pages ?? [])
     .flatMap((page) => page.items);
@@ -34,24 +40,25 @@ function listCachedLeads(state?: LeadFilter): Lead[] {
 }
 
 /** Undefined without a match, because the server may have leads that were never loaded. */
-function searchCachedLeads(q: string, state?: LeadFilter): LeadPages | undefined {
-  const items = searchLeads(listCachedLeads(state), q).sort(
-    (first, second) =>
-      LEAD_URGENCIES.indexOf(first.urgency) - LEAD_URGENCIES.indexOf(second.urgency),
-  );
+function filterCachedLeads({ state, q = '' }: LeadCriteria): LeadPages | undefined {
+  const getUrgencyIndex = (lead: Lead) => LEAD_URGENCIES.indexOf(lead.urgency);
+  const items = searchLeads(listCachedLeads(), q)
+    .filter((lead) => !state || (state === 'open' ? isLeadOpen(lead) : lead.state === state))
+    .sort((first, second) => getUrgencyIndex(first) - getUrgencyIndex(second));
   if (items.length === 0) return undefined;
   return { pages: [{ items, nextCursor: null }], pageParams: [undefined] };
 }
 
-/** Without `state`, open and closed leads alike. A search shows cached matches until the server answers. */
-export function useLeads({ state, q }: { state?: LeadFilter; q?: string }) {
+/** Until the server answers, as when offline, `data` holds the matches from the other cached lists. */
+export function useLeads({ state, q }: LeadCriteria) {
   return useInfiniteQuery({
     queryKey: [...LIST_KEY, state ?? 'all', q ?? ''],
     queryFn: ({ pageParam, signal }) =>
       api.get('/leads', { query: { state, q: q || undefined, cursor: pageParam }, signal }),
     select: joinPages<Lead>,
     ...CURSOR_PAGING,
-    ...(q ? { placeholderData: () => searchCachedLeads(q, state) } : PERSISTED),
+    placeholderData: () => filterCachedLeads({ state, q }),
+    ...(!q && PERSISTED),
   });
 }
 

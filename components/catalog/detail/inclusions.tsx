@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconBadge } from '@/components/ui/icon-badge';
-import { Column, Row } from '@/components/ui/stack';
+import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { type BadgeColor, spacing } from '@/constants/theme';
 import { useIsCompactWidth } from '@/hooks/use-is-compact-width';
@@ -18,7 +18,7 @@ export function Inclusions({ inclusions }: Pick<Product, 'inclusions'>) {
 
   return (
     <ProductSection title={t('catalog.product.included')}>
-      <Row wrap gap="none" align="flex-start" style={styles.grid}>
+      <View style={styles.grid}>
         {inclusions.map(({ kind, label }, index) => (
           <Column key={index} gap="xs" align="center" style={[styles.item, { width: itemWidth }]}>
             <IconBadge
@@ -31,12 +31,17 @@ export function Inclusions({ inclusions }: Pick<Product, 'inclusions'>) {
             </Text>
           </Column>
         ))}
-      </Row>
+      </View>
     </ProductSection>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.md, marginHorizontal: -spacing.xs },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.xs,
+  },
   item: { paddingHorizontal: 2 },
 });
