@@ -167,7 +167,7 @@ const en: typeof es = {
   submitErrors: {
     sessionEnded:
       'Your session ended, but what you entered is still here. Sign in, come back and send it.',
-    signIn: 'Sign in in another tab',
+    signIn: 'Sign in (new tab)',
     connectionFailed:
       'We got no answer. What you entered is still here; check your connection and send it again.',
   },

@@ -83,6 +83,7 @@ button:active {
 }
 .page-title h1 {
   min-width: 0;
+  text-wrap: balance;
 }
 .page-title p {
   width: 100%;
