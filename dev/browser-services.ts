@@ -25,6 +25,8 @@ export function createBrowserServices(
       (await navigator.permissions.query({ name: 'camera' })).state !== 'denied',
     createUploadPart: async (uri, fileName) =>
       new File([await (await fetch(uri)).blob()], fileName, { type: 'image/jpeg' }),
+    // A browser keeps the picked photos in memory only.
+    deletePickedPhotos: async () => undefined,
     subscribeToConnectivity(listener) {
       // The end-to-end tests' airplane mode must outlast a reload, which a browser's own does not allow.
       const reportConnectivity = () =>

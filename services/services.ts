@@ -48,6 +48,8 @@ export interface Services {
   requestCameraPermission(): Promise<boolean>;
   /** Turns a local JPEG into a value for `FormData.append`. */
   createUploadPart(uri: string, fileName: string): Promise<Blob>;
+  /** Deletes the app's copies of every photo that was taken or chosen. */
+  deletePickedPhotos(): Promise<void>;
   /** Calls `listener` now and on each change. Returns the function that unsubscribes. */
   subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void;
 }

@@ -6,7 +6,7 @@ import { restoreLanguage } from './device-settings';
 import { restorePartnerValues } from './partner-values';
 import { restoreQueries } from './query-client';
 import { reportError, setCrashReporter } from './report-error';
-import { restoreSession } from './session';
+import { restoreSession, useSessionStore } from './session';
 
 /** Connects the store to the device and restores it from disk. Returns the function that stops it. */
 export async function startStore(services: Services): Promise<() => void> {
@@ -20,6 +20,10 @@ export async function startStore(services: Services): Promise<() => void> {
     );
     return () => subscription.remove();
   });
+  const unsubscribeFromSession = useSessionStore.subscribe((session, previousSession) => {
+    const hasSessionEnded = previousSession.tokens !== null && session.tokens === null;
+    if (hasSessionEnded) services.deletePickedPhotos().catch(reportError);
+  });
 
   const [stopSavingQueries] = await Promise.all([
     restoreQueries(),
@@ -28,5 +32,8 @@ export async function startStore(services: Services): Promise<() => void> {
     restoreLanguage().catch(reportError),
     restorePartnerValues(),
   ]);
-  return stopSavingQueries;
+  return () => {
+    unsubscribeFromSession();
+    stopSavingQueries();
+  };
 }

@@ -60,6 +60,33 @@ describe('the identity form', () => {
     expect(services.createUploadPart).toHaveBeenCalledWith('file:///photo.jpeg', 'selfie.jpg');
   });
 
+  it('deletes the photos from the phone after a submission', async () => {
+    mockApi.onPost('/kyc').reply(201, { ...SUBMISSION, state: 'pending' });
+    const { services } = await renderIdentity();
+    await fillForm();
+    await pressControl('Submit for review');
+    await screen.findByText('We’re reviewing your details');
+    expect(services.deletePickedPhotos).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows the review state although the photos cannot be deleted', async () => {
+    mockApi.onPost('/kyc').reply(201, { ...SUBMISSION, state: 'pending' });
+    const { services } = await renderIdentity();
+    services.deletePickedPhotos.mockRejectedValue(new Error('The directory cannot be deleted'));
+    await fillForm();
+    await pressControl('Submit for review');
+    expect(await screen.findByText('We’re reviewing your details')).toBeOnTheScreen();
+  });
+
+  it('keeps the photos for another attempt after a failure', async () => {
+    mockApi.onPost('/kyc').networkError();
+    const { services } = await renderIdentity();
+    await fillForm();
+    await pressControl('Submit for review');
+    await screen.findByText('Can’t connect, try again');
+    expect(services.deletePickedPhotos).not.toHaveBeenCalled();
+  });
+
   it('counts the characters of a short CURP', async () => {
     await renderIdentity();
     fireEvent.changeText(screen.getByLabelText('CURP'), 'ricv 920314 mqrsnl0');

@@ -33,6 +33,7 @@ export function createTestServices(initialTokens: Tokens | null = null) {
     shareText: jest.fn(async (_message: string) => undefined),
     requestCameraPermission: jest.fn(async () => true),
     createUploadPart: jest.fn(async (uri: string) => new Blob([uri])),
+    deletePickedPhotos: jest.fn(async () => undefined),
     subscribeToConnectivity(listener: (isOnline: boolean) => void) {
       listener(onlineManager.isOnline());
       return () => undefined;

@@ -3,6 +3,7 @@ import type { Services } from '../services';
 import { requestCameraPermission } from './camera-permission';
 import { createConnectivitySubscriber } from './connectivity';
 import { NativeDatePicker } from './native-date-picker';
+import { deletePickedPhotos } from './picked-photos';
 import { secureTokenStorage } from './secure-token-storage';
 
 /** The device services that need none of the operator's vendor keys. */
@@ -12,6 +13,7 @@ export function createKeylessServices(apiUrl: string): Omit<Services, 'crashRepo
     tokenStorage: secureTokenStorage,
     DatePicker: NativeDatePicker,
     requestCameraPermission,
+    deletePickedPhotos,
     subscribeToConnectivity: createConnectivitySubscriber(apiUrl),
     async shareText(message) {
       await Share.share({ message });

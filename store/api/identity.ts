@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '@/services/services';
 import { invalidateQueryRoots, queryClient } from '../query-client';
+import { reportError } from '../report-error';
 import { meQueryOptions } from './account';
 import { api, type Schemas } from './client';
 
@@ -26,7 +27,7 @@ export function useKycSubmission() {
 
 /** `uploadProgress` is from 0 to 1. */
 export function useSubmitKyc() {
-  const { createUploadPart } = useServices();
+  const { createUploadPart, deletePickedPhotos } = useServices();
   const [uploadProgress, setUploadProgress] = useState(0);
   const { mutateAsync: submitKyc, isPending } = useMutation({
     async mutationFn({ idPhoto, selfie, ...fields }: KycValues) {
@@ -42,6 +43,7 @@ export function useSubmitKyc() {
       });
     },
     onSuccess(submission) {
+      deletePickedPhotos().catch(reportError);
       queryClient.setQueryData(['kyc'], submission);
       queryClient.setQueryData(
         meQueryOptions.queryKey,
