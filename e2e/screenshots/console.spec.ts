@@ -166,6 +166,22 @@ for (const [device, options] of Object.entries({ desktop: DESKTOP_OPTIONS, phone
       await capture(`console-${device}-state-form-errors`);
     });
 
+    test('failing jobs and a server error', async ({ page, server, capture }) => {
+      const { pool } = server.dependencies;
+      await signInToConsole(page, server, (await createTestOperator(server)).email);
+      await pool.query(`
+        select graphile_worker.add_job('complete_refund');
+        update graphile_worker._private_jobs
+        set attempts = 4, last_error = 'PaymentGatewayError: POST /payment-intents failed'`);
+      await page.goto(`${server.url}/console/overview/jobs`);
+      await capture(`console-${device}-state-failing-jobs`);
+
+      await pool.query('alter view graphile_worker.jobs rename to unreadable_jobs');
+      await page.reload();
+      await pool.query('alter view graphile_worker.unreadable_jobs rename to jobs');
+      await capture(`console-${device}-state-server-error`);
+    });
+
     test('failed submissions', async ({ page, context, server, capture }) => {
       await signInToConsole(page, server, (await createTestOperator(server)).email);
       await page.goto(`${server.url}/console/check-in`);

@@ -1,5 +1,6 @@
 import { formatDate } from '../../../domain/date-format.ts';
 import { capitalizeText } from '../../../domain/text.ts';
+import { TASK_LABELS } from '../../../i18n/console/task-labels.ts';
 import { listDepartures } from '../../../modules/check-in/get-manifest.ts';
 import { countSaleProblems } from '../../../modules/check-in/sale-problems.ts';
 import type { SaleProblem } from '../../../modules/check-in/schemas.ts';
@@ -84,7 +85,7 @@ const overviewPage = definePage({
 const failingJobsPage = definePage({
   path: '/overview/jobs',
   access: 'admin',
-  render: async ({ dependencies, text: { overview } }) => ({
+  render: async ({ dependencies, locale, text: { overview } }) => ({
     title: overview.attention.failingJobs.label,
     subtitle: overview.jobs.subtitle,
     backUrl: '/console/overview',
@@ -94,7 +95,10 @@ const failingJobsPage = definePage({
         [
           {
             label: overview.jobs.task,
-            getValue: (job) => ({ text: job.taskName, caption: job.lastError }),
+            getValue: (job) => ({
+              text: TASK_LABELS[job.taskName]?.[locale] ?? job.taskName,
+              caption: job.lastError,
+            }),
           },
           { label: overview.jobs.jobCount, isNumeric: true, getValue: (job) => job.jobCount },
           {
