@@ -12,6 +12,10 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
   return row;
 }
 
+export function countWhere(...conditions: (SQL | undefined)[]) {
+  return sql`count(*) filter (where ${and(...conditions)})`.mapWith(Number);
+}
+
 export function isConstraintViolation(error: unknown, constraintName: string): boolean {
   const cause = error instanceof Error ? error.cause : undefined;
   return cause instanceof pg.DatabaseError && cause.constraint === constraintName;

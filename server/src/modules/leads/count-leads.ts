@@ -1,12 +1,8 @@
-import { and, eq, lte, or, type SQL, sql } from 'drizzle-orm';
+import { eq, lte, or } from 'drizzle-orm';
 import { leads } from '../../db/schema/leads.ts';
-import { getOnlyRow } from '../../db/query-helpers.ts';
+import { countWhere, getOnlyRow } from '../../db/query-helpers.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { matchLeadFilter } from './lead-filters.ts';
-
-export function countWhere(...conditions: (SQL | undefined)[]) {
-  return sql`count(*) filter (where ${and(...conditions)})`.mapWith(Number);
-}
 
 export async function countLeads({ db, clock }: Dependencies, partnerId: string) {
   const rows = await db

@@ -1,5 +1,6 @@
 import { and, eq, gte, inArray, or, sql } from 'drizzle-orm';
 import { z } from 'zod';
+import { countWhere } from '../../db/query-helpers.ts';
 import { users } from '../../db/schema/accounts.ts';
 import { leads } from '../../db/schema/leads.ts';
 import type { Dependencies } from '../../dependencies.ts';
@@ -7,7 +8,6 @@ import { addMilliseconds, DAY_MS } from '../../domain/calendar.ts';
 import { idSchema } from '../../http/field-schemas.ts';
 import { decodeCursor, toPage } from '../../http/pagination.ts';
 import { isActivePartner } from '../accounts/active-partner.ts';
-import { countWhere } from './count-leads.ts';
 import { isOpen, matchLeadFilter } from './lead-filters.ts';
 import type { AssigneeListQuery } from './operator-schemas.ts';
 

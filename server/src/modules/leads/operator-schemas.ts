@@ -53,12 +53,9 @@ export const operatorLeadSchema = leadFieldsSchema
   .extend({
     assigneeName: z.string(),
     isAssigneeActive: z.boolean(),
-    privacyNoticeVersion: z
-      .string()
-      .nullable()
-      .meta({
-        description: 'The notice that the traveller accepted on the inquiry form, at createdAt',
-      }),
+    privacyNoticeVersion: z.string().nullable().meta({
+      description: 'The notice that the traveller accepted on the inquiry form, at createdAt',
+    }),
     createdAt: z.date(),
   })
   .meta({ id: 'OperatorLead' });

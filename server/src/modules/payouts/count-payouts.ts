@@ -1,11 +1,10 @@
 import { count, eq, ne, sql } from 'drizzle-orm';
-import { getOnlyRow } from '../../db/query-helpers.ts';
+import { countWhere, getOnlyRow } from '../../db/query-helpers.ts';
 import { payoutProfiles } from '../../db/schema/payout-profiles.ts';
 import { payouts } from '../../db/schema/payouts.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { toCancunDate } from '../../domain/calendar.ts';
 import {
-  countWhere,
   matchCfdiDuePayouts,
   matchDuePayouts,
   payoutStatusExpression,

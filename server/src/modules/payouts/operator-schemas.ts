@@ -114,13 +114,10 @@ export const payoutBatchDetailSchema = payoutBatchProgressSchema.extend({
 });
 
 export const transferFileQuerySchema = z.object({
-  format: z
-    .enum(['plain', 'excel'])
-    .default('plain')
-    .meta({
-      description:
-        'plain is for an importer; excel writes the CLABE as ="…", which a spreadsheet keeps as text',
-    }),
+  format: z.enum(['plain', 'excel']).default('plain').meta({
+    description:
+      'plain is for an importer; excel writes the CLABE as ="…", which a spreadsheet keeps as text',
+  }),
 });
 export type TransferFileFormat = z.output<typeof transferFileQuerySchema>['format'];
 

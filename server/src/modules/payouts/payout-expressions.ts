@@ -1,14 +1,11 @@
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { countWhere } from '../../db/query-helpers.ts';
 import { payoutProfiles } from '../../db/schema/payout-profiles.ts';
 import { payoutLines, payoutRuns, payouts } from '../../db/schema/payouts.ts';
 import type { PayoutStatus } from '../../domain/payout.ts';
 
 export function sumCentavos(amountMxn: SQLWrapper): SQL<number> {
   return sql`coalesce(sum(${amountMxn}), 0)`.mapWith(Number);
-}
-
-export function countWhere(condition: SQL): SQL<number> {
-  return sql`count(*) filter (where ${condition})`.mapWith(Number);
 }
 
 /** Aggregates `payoutLines`. */

@@ -1,7 +1,7 @@
 import { and, count, eq, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/connection.ts';
-import { getOnlyRow } from '../../db/query-helpers.ts';
+import { countWhere, getOnlyRow } from '../../db/query-helpers.ts';
 import { readSnapshot } from '../../db/read-snapshot.ts';
 import { products } from '../../db/schema/catalog.ts';
 import { missingCheckInReports } from '../../db/schema/check-in.ts';
@@ -12,7 +12,7 @@ import { toCancunDate } from '../../domain/calendar.ts';
 import type { Locale } from '../../domain/locale.ts';
 import { dateSchema, idSchema, slotSchema } from '../../http/field-schemas.ts';
 import { decodeCursor, type PageQuery, toPage } from '../../http/pagination.ts';
-import { countWhere, sumCentavos } from './payout-expressions.ts';
+import { sumCentavos } from './payout-expressions.ts';
 import { getSaleFields } from './select-lines.ts';
 
 /** `earnedAt` is null for every share of a paid sale; naming it narrows the index scan. */
