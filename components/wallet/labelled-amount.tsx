@@ -21,7 +21,7 @@ export function LabelledAmount({
   amountVariant = 'label',
 }: LabelledAmountProps) {
   return (
-    <Row fill wrap gap="none" justify="space-between">
+    <Row fill wrap gap="none">
       <Text color={labelColor} style={styles.label}>
         {label}
       </Text>
@@ -32,4 +32,6 @@ export function LabelledAmount({
   );
 }
 
-const styles = StyleSheet.create({ label: { flexShrink: 1, marginRight: spacing.sm } });
+const styles = StyleSheet.create({
+  label: { flexGrow: 1, flexBasis: 130, marginRight: spacing.sm },
+});
