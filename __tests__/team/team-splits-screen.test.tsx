@@ -75,6 +75,6 @@ describe('editing splits', () => {
   it('shows no form to a partner who no longer owns the team', async () => {
     mockTeam({ ...TEAM, ownerId: 'user-2' });
     await renderScreen(TeamSplitsScreen);
-    expect(await screen.findByText('Only the team’s owner can do this.')).toBeOnTheScreen();
+    expect(await screen.findByText('For the team’s owner only')).toBeOnTheScreen();
   });
 });

@@ -31,7 +31,7 @@ export function OwnedTeamLoader({ title, children }: OwnedTeamLoaderProps) {
           <EmptyState
             icon="key"
             title={t('team.splits.ownerOnlyTitle')}
-            message={t('errors.not_team_owner')}
+            message={t('team.splits.ownerOnlyMessage')}
             action={{
               label: t('team.viewTeam'),
               onPress: () => navigation.navigate('Team', undefined, { pop: true }),
