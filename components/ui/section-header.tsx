@@ -10,7 +10,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, action }: SectionHeaderProps) {
   return (
-    <Row gap="md" style={styles.header}>
+    <Row wrap gap="md" style={styles.header}>
       <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
@@ -21,6 +21,7 @@ export function SectionHeader({ title, action }: SectionHeaderProps) {
 
 const styles = StyleSheet.create({
   header: { minHeight: 32 },
-  title: { flex: 1 },
-  action: { maxWidth: '55%', marginVertical: -6 },
+  // The action moves under the title when it would leave the title less than this basis.
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  action: { maxWidth: '100%', marginVertical: -6 },
 });
