@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ReauthenticationSheet } from '@/components/auth/reauthentication-sheet';
-import { pressControl } from '../catalog/press-control';
 import { mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { renderScreen } from '../support/render';
 
 const REQUEST_URL = '/auth/reauthentication/request-code';

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressControl } from '../catalog/press-control';
 import { getRequestBodies, mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute } from '../support/render';
 import { renderApp } from '../support/render-app';
 import { TEST_TOKENS } from '../support/test-services';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { CatalogScreen } from '@/app/catalog/catalog-screen';
 import { mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { createProduct, mockCatalog } from './catalog-fixtures';
-import { pressControl } from './press-control';
 import { waitForQueries } from './wait-for-queries';
 
 jest.useFakeTimers();

@@ -5,9 +5,9 @@ import { CatalogScreen } from '@/app/catalog/catalog-screen';
 import * as productSummary from '@/components/catalog/use-product-summary';
 import { invalidateQueryRoots } from '@/store/query-client';
 import { mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { createPhoto, createProduct, getProductName, mockCatalog } from './catalog-fixtures';
-import { pressControl } from './press-control';
 import { waitForQueries } from './wait-for-queries';
 
 jest.useFakeTimers({ now: new Date('2027-01-11T14:41:00Z') });

@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { ProductPhotosScreen } from '@/app/catalog/product-photos-screen';
+import { pressControl } from '../support/press-control';
 import { renderScreen } from '../support/render';
 import { createPhoto } from './catalog-fixtures';
-import { pressControl } from './press-control';
 
 jest.useFakeTimers();
 

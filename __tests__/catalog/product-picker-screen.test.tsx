@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { ProductPickerScreen } from '@/app/catalog/product-picker-screen';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { createProduct, mockCatalog } from './catalog-fixtures';
-import { pressControl } from './press-control';
 import { waitForQueries } from './wait-for-queries';
 
 jest.useFakeTimers();

@@ -5,9 +5,9 @@ import { ProductScreen } from '@/app/catalog/product-screen';
 import type { Product } from '@/store/api/catalog';
 import { mockPersonalPage, PAGE } from '../personal-page/fixtures';
 import { mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { createPhoto, createProduct, getProductName, mockCatalog } from './catalog-fixtures';
-import { pressControl } from './press-control';
 import { waitForQueries } from './wait-for-queries';
 
 jest.useFakeTimers({ now: new Date('2027-01-11T14:41:00Z') });

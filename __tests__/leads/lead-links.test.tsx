@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { mockCatalog } from '../catalog/catalog-fixtures';
-import { pressControl } from '../catalog/press-control';
 import { createNotification } from '../notifications/notification-fixtures';
 import { FakeWebSocket } from '../support/fake-web-socket';
 import { mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { renderApp } from '../support/render-app';
 import { TEST_TOKENS } from '../support/test-services';
 import { createLead, LEAD_ID, mockLead, mockLeadList } from './lead-fixtures';

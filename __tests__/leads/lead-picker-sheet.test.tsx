@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { LeadPickerSheet } from '@/components/leads/lead-picker-sheet';
-import { pressControl } from '../catalog/press-control';
+import { pressControl } from '../support/press-control';
 import { renderScreen } from '../support/render';
 import { createLead, LEAD_ID, mockLeadList } from './lead-fixtures';
 

@@ -6,9 +6,9 @@ import { LeadScreen } from '@/app/leads/lead-screen';
 import type { User } from '@/store/api/account';
 import { refreshLeads } from '@/store/api/leads';
 import { createProduct, mockCatalog } from '../catalog/catalog-fixtures';
-import { pressControl } from '../catalog/press-control';
 import { waitForQueries } from '../catalog/wait-for-queries';
 import { getRequestBodies, mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { createActivity, createLead, LEAD_ID, LEAD_URL, mockLead } from './lead-fixtures';
 

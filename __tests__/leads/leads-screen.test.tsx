@@ -2,9 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { addMilliseconds, MINUTE_MS } from '@domain/calendar';
 import { LeadsScreen } from '@/app/leads/leads-screen';
-import { pressControl } from '../catalog/press-control';
 import { waitForQueries } from '../catalog/wait-for-queries';
 import { getRequestBodies, mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { createLead, LEAD_ID, LEAD_URL, mockLead, mockLeadList } from './lead-fixtures';
 

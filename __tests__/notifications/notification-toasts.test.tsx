@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { navigationRef } from '@/app/navigation/navigation-ref';
 import type { Notification } from '@/store/api/notifications';
 import { mockCatalog } from '../catalog/catalog-fixtures';
-import { pressControl } from '../catalog/press-control';
 import { FakeWebSocket } from '../support/fake-web-socket';
 import { mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { renderApp } from '../support/render-app';
 import { createNotification } from './notification-fixtures';
 

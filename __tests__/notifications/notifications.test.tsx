@@ -3,9 +3,9 @@ import { addMilliseconds, DAY_MS } from '@domain/calendar';
 import { NotificationsScreen } from '@/app/notifications/notifications-screen';
 import { NotificationBell } from '@/components/notifications/notification-bell';
 import type { Notification } from '@/store/api/notifications';
-import { pressControl } from '../catalog/press-control';
-import { hideCommission } from '../profile/hide-commission';
+import { hideCommission } from '../support/hide-commission';
 import { createPage, getRequestBodies, mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { createNotification } from './notification-fixtures';
 

@@ -3,8 +3,8 @@ import { type GettingStartedStep, listGettingStartedSteps } from '@domain/gettin
 import type { KycState, PartnerType } from '@domain/partner';
 import { GettingStartedCard } from '@/components/onboarding/getting-started-card';
 import { queryClient } from '@/store/query-client';
-import { pressControl } from '../catalog/press-control';
 import { getRequestBodies, mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen } from '../support/render';
 
 interface CardOptions {

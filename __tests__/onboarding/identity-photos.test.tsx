@@ -3,7 +3,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { IdentityScreen } from '@/app/onboarding/identity-screen';
-import { pressControl } from '../catalog/press-control';
+import { pressControl } from '../support/press-control';
 import { renderScreen } from '../support/render';
 
 jest.mock('expo-image-picker', () => ({

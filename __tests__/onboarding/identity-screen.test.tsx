@@ -2,8 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { IdentityScreen } from '@/app/onboarding/identity-screen';
 import type { User } from '@/store/api/account';
 import { invalidateQueryRoots } from '@/store/query-client';
-import { pressControl } from '../catalog/press-control';
 import { mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { createUser, getCurrentRoute, renderScreen } from '../support/render';
 
 jest.mock('@/components/identity/pick-photo', () => ({

@@ -2,8 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { PayoutAccountScreen } from '@/app/payout-profile/payout-account-screen';
 import { TaxDataScreen } from '@/app/payout-profile/tax-data-screen';
 import type { PayoutProfile } from '@/store/api/payout-profile';
-import { pressControl } from '../catalog/press-control';
 import { getRequestBodies, mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { renderScreen } from '../support/render';
 
 const CLABE = '012691458812777198';

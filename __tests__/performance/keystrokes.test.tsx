@@ -5,10 +5,10 @@ import { NewSaleScreen } from '@/app/sales/new-sale-screen';
 import { SalesScreen } from '@/app/sales/sales-screen';
 import * as textModule from '@/components/ui/text';
 import { createProduct, mockCatalog } from '../catalog/catalog-fixtures';
-import { pressControl } from '../catalog/press-control';
 import { createLead, mockLeadList } from '../leads/lead-fixtures';
 import { createSale, getDateFromToday } from '../sales/sale-fixtures';
 import { createPage, mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { renderScreen } from '../support/render';
 
 jest.useFakeTimers({ now: new Date('2027-01-11T14:41:00Z') });

@@ -3,8 +3,8 @@ import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import { DisplayNameScreen } from '@/app/personal-page/display-name-screen';
 import { PersonalPageScreen } from '@/app/personal-page/personal-page-screen';
-import { pressControl } from '../catalog/press-control';
 import { getRequestBodies, mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { mockPersonalPage, PAGE } from './fixtures';
 

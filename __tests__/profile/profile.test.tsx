@@ -6,8 +6,8 @@ import { EditProfileScreen } from '@/app/profile/edit-profile-screen';
 import { HelpScreen } from '@/app/profile/help-screen';
 import { ProfileScreen } from '@/app/profile/profile-screen';
 import { queryClient } from '@/store/query-client';
-import { pressControl } from '../catalog/press-control';
 import { createPage, getRequestBodies, mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { createUser, getCurrentRoute, renderScreen } from '../support/render';
 
 const PAYOUT_PROFILE = {

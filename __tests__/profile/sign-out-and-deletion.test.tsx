@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { navigationRef } from '@/app/navigation/navigation-ref';
-import { pressControl } from '../catalog/press-control';
+import { hideCommission } from '../support/hide-commission';
 import { mockApi } from '../support/mock-api';
+import { pressControl } from '../support/press-control';
 import { renderApp } from '../support/render-app';
-import { hideCommission } from './hide-commission';
 
 // The tab navigator ends a transition on a timer, whose update must run inside `act`.
 jest.useFakeTimers();

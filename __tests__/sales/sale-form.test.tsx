@@ -3,7 +3,7 @@ import { NewSaleScreen } from '@/app/sales/new-sale-screen';
 import { invalidateQueryRoots } from '@/store/query-client';
 import { createProduct, mockCatalog } from '../catalog/catalog-fixtures';
 import { createPage, getRequestBodies, mockApi } from '../support/mock-api';
-import { pressButton } from '../support/press-button';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { createSale, getDateFromToday } from './sale-fixtures';
 
@@ -37,7 +37,7 @@ async function submitForm({ phone = '+1 212 555 0123' } = {}) {
   typeInto('Customer name', 'Emily Carter');
   typeInto('Phone', phone);
   typeInto('Email', 'emily@example.com');
-  await pressButton('Create payment link');
+  await pressControl('Create payment link');
 }
 
 const waitForCreatedSale = () => waitFor(() => expect(getCurrentRoute()?.name).toBe('Sale'));
@@ -59,7 +59,7 @@ describe('the amounts', () => {
 
   it('shows no commission while it is hidden', async () => {
     await openForm();
-    await pressButton('Hide commission');
+    await pressControl('Hide commission');
     expect(screen.queryByText(/earn|\$300/i)).not.toBeOnTheScreen();
   });
 
@@ -69,7 +69,7 @@ describe('the amounts', () => {
     mockApi.onPost('/sales').replyOnce(409, { code: 'price_changed', details });
     mockApi.onPost('/sales').reply(201, createSale());
     await submitForm();
-    await pressButton('Create with these amounts');
+    await pressControl('Create with these amounts');
     await waitForCreatedSale();
     expect(getSentSales()[1]).toMatchObject({
       expectedTotalMxn: 330_000,
@@ -91,8 +91,8 @@ describe('the departure', () => {
 
   it('offers the next available date when the party outgrows the slot', async () => {
     await openForm();
-    await pressButton('Increase: Adults');
-    await pressButton(/no room for 3.*Next available/);
+    await pressControl('Increase: Adults');
+    await pressControl(/no room for 3.*Next available/);
     expect(screen.getByRole('radio', { name: '09:00' })).toBeChecked();
   });
 
@@ -109,9 +109,9 @@ describe('the departure', () => {
     mockApi.onPost('/sales').reply(201, createSale());
     await submitForm();
     await screen.findByText(/Booking for that time has closed/);
-    await pressButton('Choose a date');
+    await pressControl('Choose a date');
     fireEvent.changeText(screen.getByTestId('picker-input'), LATER_DATE);
-    await pressButton('Create payment link');
+    await pressControl('Create payment link');
     await waitForCreatedSale();
     expect(getSentSales()[1]).toMatchObject({ date: LATER_DATE });
   });
@@ -119,7 +119,7 @@ describe('the departure', () => {
   it('takes a date from the picker', async () => {
     await openForm();
     mockApi.onPost('/sales').reply(201, createSale());
-    await pressButton('Choose a date');
+    await pressControl('Choose a date');
     fireEvent.changeText(screen.getByTestId('picker-input'), LATER_DATE);
     await submitForm();
     await waitForCreatedSale();
@@ -137,7 +137,7 @@ describe('the customer', () => {
   it('combines the searched country with a national number', async () => {
     await openForm();
     mockApi.onPost('/sales').reply(201, createSale());
-    await pressButton(/Country code/);
+    await pressControl(/Country code/);
     fireEvent.changeText(await screen.findByLabelText('Country or code'), 'mexico');
     await userEvent.press(screen.getByRole('radio', { name: /Mexico/ }));
     await submitForm({ phone: '044 984 765 4321' });
@@ -179,9 +179,9 @@ describe('the customer', () => {
     mockApi.onPost('/sales').reply(201, createSale());
     await submitForm();
     await screen.findByText(/This lead is no longer yours/);
-    await pressButton(/Lead \(optional\)/);
+    await pressControl(/Lead \(optional\)/);
     await userEvent.press(await screen.findByRole('radio', { name: 'No lead' }));
-    await pressButton('Create payment link');
+    await pressControl('Create payment link');
     await waitForCreatedSale();
     expect(getSentSales()[1]).toMatchObject({ leadId: null });
   });
@@ -189,7 +189,7 @@ describe('the customer', () => {
   it('asks before leaving typed input', async () => {
     await openForm();
     typeInto('Customer name', 'Emily');
-    await pressButton('Back');
+    await pressControl('Back');
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
@@ -211,13 +211,13 @@ describe('the draft', () => {
   });
 
   it('restores a party that was changed after the last keystroke', async () => {
-    await pressButton('Decrease: Adults');
+    await pressControl('Decrease: Adults');
     await reopenForm();
     expect(screen.getByText('$1,500 MXN')).toBeOnTheScreen();
   });
 
   it('restores a departure that was changed after the last keystroke', async () => {
-    await pressButton('Choose a date');
+    await pressControl('Choose a date');
     fireEvent.changeText(screen.getByTestId('picker-input'), LATER_DATE);
     await reopenForm();
     expect(screen.getByRole('radio', { name: '09:00' })).toBeChecked();
@@ -232,7 +232,7 @@ describe('the draft', () => {
   it('moves to the product picker when its product is withdrawn', async () => {
     mockCatalog([]);
     await act(() => invalidateQueryRoots('catalog'));
-    await pressButton('Choose another experience');
+    await pressControl('Choose another experience');
     expect(getCurrentRoute()).toMatchObject({
       name: 'ProductPicker',
       params: { prefill: { customerName: 'Emily Carter', adults: 2, date: FIRST_DATE } },
@@ -241,7 +241,7 @@ describe('the draft', () => {
 
   it('is emptied by "Start over"', async () => {
     await reopenForm();
-    await pressButton('Start over');
+    await pressControl('Start over');
     expect(await screen.findByLabelText('Customer name')).toHaveDisplayValue('');
   });
 });
@@ -262,7 +262,7 @@ describe('submitting', () => {
     mockApi.onPost('/sales').reply(201, createSale());
     await submitForm();
     await screen.findByText(/We got no answer/);
-    await pressButton('Create payment link');
+    await pressControl('Create payment link');
     await waitForCreatedSale();
     const [firstKey] = getSentKeys();
     expect(getSentKeys()).toEqual([firstKey, firstKey]);

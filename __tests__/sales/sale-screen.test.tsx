@@ -6,7 +6,7 @@ import { formatDate } from '@domain/date-format';
 import { PaymentQrScreen } from '@/app/sales/payment-qr-screen';
 import { SaleScreen } from '@/app/sales/sale-screen';
 import { getRequestBodies, mockApi } from '../support/mock-api';
-import { pressButton } from '../support/press-button';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { createSale, getDateFromToday } from './sale-fixtures';
 
@@ -30,7 +30,7 @@ const getOpenedUrl = () => decodeURIComponent(Linking.openURL.mock.calls[0][0]);
 describe('a sale that awaits payment', () => {
   it("sends the link by WhatsApp in the customer's language", async () => {
     await openSale({ customerLocale: 'es', customerProductName: 'Isla Mujeres en catamarán' });
-    await pressButton('Send via WhatsApp');
+    await pressControl('Send via WhatsApp');
     expect(getOpenedUrl()).toMatch(
       /^https:\/\/wa\.me\/12125550123\?text=¡Hola, Emily!.*en catamarán.*2 adultos.*MX\$3,000.*\/pay\/token$/s,
     );
@@ -39,7 +39,7 @@ describe('a sale that awaits payment', () => {
   it('copies the message when WhatsApp cannot open', async () => {
     await openSale();
     Linking.openURL.mockRejectedValue(new Error('No activity found'));
-    await pressButton('Send via WhatsApp');
+    await pressControl('Send via WhatsApp');
     await waitFor(() =>
       expect(Clipboard.setStringAsync).toHaveBeenCalledWith(expect.stringContaining('/pay/token')),
     );
@@ -47,7 +47,7 @@ describe('a sale that awaits payment', () => {
 
   it('shares the link through the system sheet', async () => {
     const { services } = await openSale();
-    await pressButton('Share');
+    await pressControl('Share');
     expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining('/pay/token'));
   });
 
@@ -58,7 +58,7 @@ describe('a sale that awaits payment', () => {
 
   it('shows no commission or payout while commission is hidden', async () => {
     await openSale();
-    await pressButton('Hide commission');
+    await pressControl('Hide commission');
     expect(screen.queryByText(/earn|commission|payout|\$300/i)).not.toBeOnTheScreen();
   });
 
@@ -67,8 +67,8 @@ describe('a sale that awaits payment', () => {
     const cancelledSale = createSale({ state: 'cancelled' });
     mockApi.onPost('/sales/sale-1/cancel').reply(200, cancelledSale);
     mockApi.onGet('/sales/sale-1').reply(200, cancelledSale);
-    await pressButton('Cancel sale');
-    await pressButton('Yes, cancel it');
+    await pressControl('Cancel sale');
+    await pressControl('Yes, cancel it');
     expect(await screen.findByText(/The link was cancelled/)).toBeOnTheScreen();
   });
 });
@@ -83,7 +83,7 @@ describe('a sale past its expiry', () => {
 
   it('can be created again with the same customer', async () => {
     await openSale(OVERDUE);
-    await pressButton('Create again');
+    await pressControl('Create again');
     expect(getCurrentRoute().params).toMatchObject({
       productId: 'product-1',
       prefill: { customerName: 'Emily Carter', slot: '09:00' },
@@ -100,9 +100,9 @@ describe('a paid sale', () => {
   it('resends the voucher to a corrected address', async () => {
     await openSale(PAID);
     mockApi.onPost('/sales/sale-1/voucher/resend').reply(200, createSale(PAID));
-    await pressButton(/The voucher didn’t arrive/);
+    await pressControl(/The voucher didn’t arrive/);
     fireEvent.changeText(await screen.findByLabelText('Email'), 'emily.carter@example.com');
-    await pressButton('Send voucher');
+    await pressControl('Send voucher');
     await screen.findByText('The voucher is on its way');
     expect(getRequestBodies('post', '/sales/sale-1/voucher/resend')).toEqual([
       { customerEmail: 'emily.carter@example.com' },
@@ -112,8 +112,8 @@ describe('a paid sale', () => {
   it('reports a missing check-in once its date has passed', async () => {
     await openSale({ ...PAID, date: getDateFromToday(-1) });
     mockApi.onPost('/sales/sale-1/missing-check-in-report').reply(200, {});
-    await pressButton('Report missing check-in');
-    await pressButton('Yes, send report');
+    await pressControl('Report missing check-in');
+    await pressControl('Yes, send report');
     expect(await screen.findByText('Report sent')).toBeOnTheScreen();
   });
 
@@ -126,19 +126,19 @@ describe('a paid sale', () => {
 
   it("opens the customer's WhatsApp chat with the booking code", async () => {
     await openSale(PAID);
-    await pressButton('Message on WhatsApp');
+    await pressControl('Message on WhatsApp');
     expect(getOpenedUrl()).toMatch(/^https:\/\/wa\.me\/12125550123\?text=Hi Emily!.*K7M4-Q9XT/);
   });
 
   it('requests a change from support with the booking code', async () => {
     await openSale(PAID);
-    await pressButton('Request a change');
+    await pressControl('Request a change');
     expect(getOpenedUrl()).toMatch(/^https:\/\/wa\.me\/529985550100\?text=.*K7M4-Q9XT/);
   });
 
   it('starts another sale for the same customer at the product picker', async () => {
     await openSale(PAID);
-    await pressButton('Sell another to this customer');
+    await pressControl('Sell another to this customer');
     expect(getCurrentRoute()).toMatchObject({
       name: 'ProductPicker',
       params: { prefill: { customerPhone: '+12125550123' } },

@@ -3,7 +3,7 @@ import { TeamInvitationScreen } from '@/app/team/team-invitation-screen';
 import { TeamInviteScreen } from '@/app/team/team-invite-screen';
 import type { ReceivedInvitation } from '@/store/api/team';
 import { getRequestBodies, mockApi } from '../support/mock-api';
-import { pressButton } from '../support/press-button';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { INVITATION, mockTeam, RECEIVED_INVITATION, TEAM } from './fixtures';
 
@@ -23,7 +23,7 @@ describe('inviting', () => {
   it('sends the address and the percentage', async () => {
     mockApi.onPost('/team/invitations').reply(201, INVITATION);
     await fillOffer('15');
-    await pressButton('Send invitation');
+    await pressControl('Send invitation');
     await screen.findByText('Invitation sent');
     expect(getRequestBodies('post', '/team/invitations')).toEqual([
       { email: 'mateo@example.com', splitPercent: 15 },
@@ -32,7 +32,7 @@ describe('inviting', () => {
 
   it("refuses an offer above the owner's percentage", async () => {
     await fillOffer('71');
-    await pressButton('Send invitation');
+    await pressControl('Send invitation');
     expect(
       await screen.findByText('You can’t offer more than your own percentage.'),
     ).toBeOnTheScreen();
@@ -43,7 +43,7 @@ describe('inviting', () => {
     const fieldErrors = [{ path: 'email', code: 'already_member' }];
     mockApi.onPost('/team/invitations').reply(422, { code: 'validation_failed', fieldErrors });
     await fillOffer('15');
-    await pressButton('Send invitation');
+    await pressControl('Send invitation');
     expect(await screen.findByText('This person is already in your team.')).toBeOnTheScreen();
   });
 });
@@ -69,7 +69,7 @@ describe('a received invitation', () => {
     mockApi.onPost(`/team/invitations/invitation-1/${action}`).reply(200, TEAM);
     await renderInvitation();
     mockTeam(TEAM);
-    await pressButton(label);
+    await pressControl(label);
     await screen.findByText(confirmation);
     expect(getCurrentRoute()?.name).toBe('Tabs');
   });

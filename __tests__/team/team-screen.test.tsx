@@ -2,7 +2,7 @@ import { screen, userEvent, within } from '@testing-library/react-native';
 import { TeamHistoryScreen } from '@/app/team/team-history-screen';
 import { TeamScreen } from '@/app/team/team-screen';
 import { createPage, getRequestBodies, mockApi } from '../support/mock-api';
-import { pressButton } from '../support/press-button';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { mockTeam, RECEIVED_INVITATION, TEAM } from './fixtures';
 
@@ -17,21 +17,21 @@ describe('without a team', () => {
   it('offers to create one', async () => {
     mockTeam(null);
     await renderScreen(TeamScreen, { routeNames: ['TeamName'] });
-    await pressButton('Create team');
+    await pressControl('Create team');
     expect(getCurrentRoute()?.name).toBe('TeamName');
   });
 
   it('sends an unverified partner to verification instead', async () => {
     mockTeam(null);
     await renderScreen(TeamScreen, { me: { kycState: 'none' }, routeNames: ['Identity'] });
-    await pressButton('View my verification');
+    await pressControl('View my verification');
     expect(getCurrentRoute()?.name).toBe('Identity');
   });
 
   it('opens a received invitation', async () => {
     mockTeam(null, [RECEIVED_INVITATION]);
     await renderScreen(TeamScreen, { routeNames: ['TeamInvitation'] });
-    await pressButton(/Mateo Pech offers you 15%/);
+    await pressControl(/Mateo Pech offers you 15%/);
     expect(getCurrentRoute()?.params).toEqual({ invitationId: 'invitation-1' });
   });
 
@@ -58,8 +58,8 @@ describe('as the owner', () => {
   it('removes a member after stating where their percentage goes', async () => {
     mockApi.onDelete().reply(204);
     await renderOwnerScreen();
-    await pressButton(/Diego Mena/);
-    await pressButton('Remove from team');
+    await pressControl(/Diego Mena/);
+    await pressControl('Remove from team');
     await screen.findByText(/Their 30% returns to you/);
     await confirmSheet('Remove Diego Mena?', 'Remove from team');
     await screen.findByText('Diego Mena is no longer in the team');
@@ -69,8 +69,8 @@ describe('as the owner', () => {
   it('transfers ownership to the chosen member', async () => {
     mockApi.onPut('/team/owner').reply(200, TEAM);
     await renderOwnerScreen();
-    await pressButton('Transfer ownership');
-    await pressButton(/user-2@example.com/);
+    await pressControl('Transfer ownership');
+    await pressControl(/user-2@example.com/);
     await confirmSheet('Make Diego Mena the owner?', 'Transfer ownership');
     await screen.findByText('Diego Mena now owns the team');
     expect(getRequestBodies('put', '/team/owner')).toEqual([{ userId: 'user-2' }]);
@@ -79,7 +79,7 @@ describe('as the owner', () => {
   it('shows a failed dissolution in its sheet', async () => {
     mockApi.onDelete('/team').networkError();
     await renderOwnerScreen();
-    await pressButton('Dissolve team');
+    await pressControl('Dissolve team');
     await confirmSheet('Dissolve Hotel Coral desk?', 'Dissolve team');
     expect(await screen.findByText('Can’t connect, try again')).toBeOnTheScreen();
   });
@@ -87,16 +87,16 @@ describe('as the owner', () => {
   it('resends an invitation', async () => {
     mockApi.onPost('/team/invitations/invitation-1/resend').reply(204);
     await renderOwnerScreen();
-    await pressButton(/paola@example.com/);
-    await pressButton('Resend invitation');
+    await pressControl(/paola@example.com/);
+    await pressControl('Resend invitation');
     expect(await screen.findByText('Invitation sent again')).toBeOnTheScreen();
   });
 
   it('revokes an invitation after confirmation', async () => {
     mockApi.onDelete().reply(204);
     await renderOwnerScreen();
-    await pressButton(/paola@example.com/);
-    await pressButton('Revoke invitation');
+    await pressControl(/paola@example.com/);
+    await pressControl('Revoke invitation');
     await confirmSheet('Revoke the invitation?', 'Revoke invitation');
     await screen.findByText('Invitation revoked');
     expect(getDeletedUrls()).toEqual(['/team/invitations/invitation-1']);
@@ -120,7 +120,7 @@ describe('as a member', () => {
   it('returns to the introduction after leaving', async () => {
     mockApi.onDelete('/team/members/user-2').reply(204);
     await renderMemberScreen();
-    await pressButton('Leave team');
+    await pressControl('Leave team');
     mockTeam(null);
     await confirmSheet('Leave Hotel Coral desk?', 'Leave team');
     await screen.findByText('You left the team');

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { TeamSplitsScreen } from '@/app/team/team-splits-screen';
 import { getRequestBodies, mockApi } from '../support/mock-api';
-import { pressButton } from '../support/press-button';
+import { pressControl } from '../support/press-control';
 import { renderScreen, setOnline } from '../support/render';
 import { mockTeam, TEAM } from './fixtures';
 
@@ -19,7 +19,7 @@ describe('editing splits', () => {
   it('acceptance check 4: refuses 60/30 with "must total 100" and sends nothing', async () => {
     await renderSplits();
     typePercent('Valeria Ríos', '60');
-    await pressButton('Save splits');
+    await pressControl('Save splits');
     await screen.findByText('The splits were not saved');
     expect(screen.getByText('Splits must total 100. 10% is not assigned.')).toBeOnTheScreen();
     expect(mockApi.history.put).toEqual([]);
@@ -27,7 +27,7 @@ describe('editing splits', () => {
 
   it('names the excess over 100', async () => {
     await renderSplits();
-    await pressButton('Increase: Percentage for Diego Mena');
+    await pressControl('Increase: Percentage for Diego Mena');
     expect(screen.getByText(/That is 5% too much/)).toBeOnTheScreen();
   });
 
@@ -44,9 +44,9 @@ describe('editing splits', () => {
   it('saves stepped and typed percentages', async () => {
     mockApi.onPut('/team/splits').reply(200, TEAM);
     await renderSplits();
-    await pressButton('Decrease: Percentage for Valeria Ríos');
+    await pressControl('Decrease: Percentage for Valeria Ríos');
     typePercent('Diego Mena', '35');
-    await pressButton('Save splits');
+    await pressControl('Save splits');
     await screen.findByText('Splits saved');
     const splits = [
       { userId: 'user-1', splitPercent: 65 },
@@ -60,7 +60,7 @@ describe('editing splits', () => {
     typePercent('Valeria Ríos', '50');
     typePercent('Diego Mena', '50');
     setOnline(false);
-    await pressButton('Save splits');
+    await pressControl('Save splits');
     await screen.findByText('You’re offline. Connect to make this change.');
     expect(screen.getByLabelText('Percentage for Diego Mena')).toHaveDisplayValue('50');
   });
@@ -68,7 +68,7 @@ describe('editing splits', () => {
   it('asks before discarding an edit', async () => {
     await renderSplits();
     typePercent('Valeria Ríos', '60');
-    await pressButton('Back');
+    await pressControl('Back');
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 

@@ -6,7 +6,7 @@ import { PendingCheckInsScreen } from '@/app/wallet/pending-check-ins-screen';
 import { WalletScreen } from '@/app/wallet/wallet-screen';
 import { useCommissionVisibility } from '@/hooks/use-commission-visibility';
 import { createPage, mockApi } from '../support/mock-api';
-import { pressButton } from '../support/press-button';
+import { pressControl } from '../support/press-control';
 import { renderScreen } from '../support/render';
 import {
   createLine,
@@ -51,7 +51,7 @@ describe('while commission is hidden', () => {
   it('shows the amounts again after that button is pressed', async () => {
     await renderCoveredScreen(WalletScreen);
 
-    await pressButton('Leave guest view');
+    await pressControl('Leave guest view');
 
     expect(await screen.findByText('$4,286.50 MXN')).toBeOnTheScreen();
   });

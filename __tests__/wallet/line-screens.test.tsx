@@ -4,7 +4,7 @@ import { PayoutLinesScreen } from '@/app/wallet/payout-lines-screen';
 import { PendingCheckInsScreen } from '@/app/wallet/pending-check-ins-screen';
 import type { PendingLine } from '@/store/api/wallet';
 import { mockApi } from '../support/mock-api';
-import { pressButton } from '../support/press-button';
+import { pressControl } from '../support/press-control';
 import { renderScreen } from '../support/render';
 import { createLine, createLinePage, createPendingLine } from './fixtures';
 
@@ -18,8 +18,8 @@ describe('the sales waiting for check-in', () => {
   async function reportOverdueSale() {
     mockPendingLines([createPendingLine({ isOverdue: true })]);
     await renderScreen(PendingCheckInsScreen);
-    await pressButton('Report missing check-in');
-    await pressButton('Yes, send report');
+    await pressControl('Report missing check-in');
+    await pressControl('Yes, send report');
   }
 
   it('offers no report before the date has passed', async () => {

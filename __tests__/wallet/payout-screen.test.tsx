@@ -4,7 +4,7 @@ import { PayoutScreen } from '@/app/wallet/payout-screen';
 import type { Payout } from '@/store/api/wallet';
 import { invalidateQueryRoots } from '@/store/query-client';
 import { getRequestBodies, mockApi } from '../support/mock-api';
-import { pressButton } from '../support/press-button';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen } from '../support/render';
 import { createLine, createPayout, createWallet } from './fixtures';
 
@@ -54,7 +54,7 @@ it("labels a teammate's sale instead of naming a customer", async () => {
 it("opens a line's sale", async () => {
   await renderPayout();
 
-  await pressButton(/Isla Mujeres/);
+  await pressControl(/Isla Mujeres/);
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Sale', params: { saleId: 'sale-1' } });
 });
@@ -73,7 +73,7 @@ it.each([
   mockApi.onPost('/payouts/payout-paid/cfdi-links').reply(200, { url });
   await renderPayout({ cfdiStatus: 'issued', cfdiUuid: '7B1F3C52-90AD-4E6B-8C27-5D04A9E1F368' });
 
-  await pressButton(`Open the CFDI’s ${label}`);
+  await pressControl(`Open the CFDI’s ${label}`);
 
   await waitFor(() => expect(openBrowserAsync).toHaveBeenCalledWith(url));
   expect(getRequestBodies('post', '/payouts/payout-paid/cfdi-links')).toEqual([{ format }]);
@@ -82,7 +82,7 @@ it.each([
 it('acceptance check 9: leads from a payout without a CFDI to the tax data', async () => {
   await renderPayout({ cfdiStatus: 'missing_tax_data' });
 
-  await pressButton(/Complete your tax data/);
+  await pressControl(/Complete your tax data/);
 
   expect(getCurrentRoute()?.name).toBe('TaxData');
 });

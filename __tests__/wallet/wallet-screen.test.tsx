@@ -3,7 +3,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { WalletScreen } from '@/app/wallet/wallet-screen';
 import type { Wallet } from '@/store/api/wallet';
 import { createPage, getRequestBodies, mockApi } from '../support/mock-api';
-import { pressButton } from '../support/press-button';
+import { pressControl } from '../support/press-control';
 import { getCurrentRoute, renderScreen, setOnline } from '../support/render';
 import { createPayout, createUpcomingPayout, createWallet } from './fixtures';
 
@@ -34,7 +34,7 @@ it.each([
 ])('opens the lines behind %s', async (buttonName, name, params) => {
   await renderWallet({ carryOverMxn: -30_000 });
 
-  await pressButton(buttonName);
+  await pressControl(buttonName);
 
   expect(getCurrentRoute()).toMatchObject({ name, params });
 });
@@ -62,7 +62,7 @@ it.each([
 ] as const)('leads from a %s payout to the payout account', async (status, account, bannerText) => {
   await renderWallet({ account, upcomingPayouts: [createUpcomingPayout({ status, account })] });
 
-  await pressButton(bannerText);
+  await pressControl(bannerText);
 
   expect(getCurrentRoute()?.name).toBe('PayoutAccount');
 });
@@ -87,7 +87,7 @@ it('loads the wallet on retry after a failure', async () => {
   mockApi.onGet('/payouts').reply(200, createPage([]));
   await renderScreen(WalletScreen);
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Next payout · Friday 15 Jan')).toBeOnTheScreen();
 });
@@ -105,8 +105,8 @@ it('keeps the amounts under a banner while offline', async () => {
 describe('the statement', () => {
   async function chooseMonth(name: string) {
     await renderWallet();
-    await pressButton('Download statement');
-    await pressButton(name);
+    await pressControl('Download statement');
+    await pressControl(name);
   }
 
   it("opens the chosen month's link in the browser", async () => {

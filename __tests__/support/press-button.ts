@@ -1,6 +1,0 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
-/** Waits for the button named `name`, then presses it. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
