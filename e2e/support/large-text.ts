@@ -18,6 +18,8 @@ export async function enlargeText(page: Page): Promise<void> {
     });
     for (const { element, fontFamily, fontSize, lineHeight } of texts) {
       if (/ionicons/i.test(fontFamily)) continue;
+      // On a phone a tab's label shrinks to fit, which a browser cannot do.
+      if (element.closest('[role="tablist"]')) continue;
       element.dataset.enlarged = '';
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
       if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
