@@ -36,11 +36,11 @@ export function validateWith<Input>(parse: (input: Input) => ParseResult<unknown
   };
 }
 
-/** Shows a failed submit: the server's field errors under their fields, anything else as a toast. */
+/** Shows a failed submit: the server's field errors under their mounted fields, anything else as a toast. */
 export function showSubmitError(formApi: AnyFormApi, error: unknown): void {
   const fieldErrors =
     error instanceof ApiError
-      ? error.fieldErrors.filter(({ path }) => formApi.getFieldMeta(path))
+      ? error.fieldErrors.filter(({ path }) => formApi.getFieldInfo(path).instance)
       : [];
   if (fieldErrors.length === 0) return showToast({ tone: 'danger', title: getErrorMessage(error) });
   for (const { path, code } of fieldErrors) {
