@@ -2,7 +2,7 @@ import type { Payout, PayoutLine, PendingLine, UpcomingPayout, Wallet } from '@/
 import { sumAmounts } from '@domain/payout';
 import { createPage } from '../support/mock-api';
 
-export const BBVA_ACCOUNT = { bankName: 'BBVA', lastDigits: '7719' };
+const BBVA_ACCOUNT = { bankName: 'BBVA', lastDigits: '7719' };
 
 export function createUpcomingPayout(overrides: Partial<UpcomingPayout> = {}): UpcomingPayout {
   return {
