@@ -97,6 +97,11 @@ describe('the stored leads, offline', () => {
     await waitFor(() => expect(listContactLabels()).toEqual(['Contact Chloé Martin']));
   });
 
+  it('says that the results are the stored ones', async () => {
+    await searchOffline('martin');
+    expect(await screen.findByText(/Showing what is saved on this phone/)).toBeOnTheScreen();
+  });
+
   it('fills a filter that was never loaded', async () => {
     await renderOffline();
     await pressControl('Contacted', 'radio');

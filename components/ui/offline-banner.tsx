@@ -17,15 +17,19 @@ export function OfflineBanner({ query, message }: OfflineBannerProps) {
   const isOnline = useIsOnline();
   if (isOnline && !query?.isRefetchError) return null;
 
-  const defaultMessage = query?.dataUpdatedAt
-    ? t('common.lastUpdated', { time: formatInlineInstant(new Date(query.dataUpdatedAt)) })
-    : t('common.connectToContinue');
+  function getDefaultMessage(): string {
+    if (!query) return t('common.connectToContinue');
+    // Placeholder data, such as a search of the stored rows, has no update time.
+    if (!query.dataUpdatedAt) return t('common.showingSaved');
+    return t('common.lastUpdated', { time: formatInlineInstant(new Date(query.dataUpdatedAt)) });
+  }
+
   return (
     <Banner
       tone="neutral"
       icon="cloud-offline-outline"
       title={t(isOnline ? 'common.refreshFailed' : 'common.offline')}
-      message={message ?? defaultMessage}
+      message={message ?? getDefaultMessage()}
       onPress={isOnline ? query?.refetch : undefined}
     />
   );
