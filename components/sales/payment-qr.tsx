@@ -60,7 +60,9 @@ export function PaymentQr({ sale }: { sale: FullSale }) {
         />
       </Card>
       <Column align="center">
-        <Text variant="amount">{formatCustomerMoney(sale.totalMxn)}</Text>
+        <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
+          {formatCustomerMoney(sale.totalMxn)}
+        </Text>
         <Text variant="label" align="center">
           {sale.customerProductName}
         </Text>
