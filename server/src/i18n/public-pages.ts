@@ -18,7 +18,7 @@ const es = {
   },
   morePicks: (partnerName: string) => `Ver más de ${partnerName}`,
   recommendedBy: (partnerName: string) => `Recomendado por ${partnerName}`,
-  verifiedProduct: 'Verificado por nuestro equipo',
+  verifiedProduct: 'Verificada por nuestro equipo',
   photos: 'Fotos',
   perAdult: 'por adulto',
   adult: 'Adulto',
