@@ -161,6 +161,11 @@ describe('reserving seats for a sale', () => {
     expect(body).toMatchObject({ code: 'not_enough_seats', details: { remainingSeatCount: 1 } });
   });
 
+  it('stores no sale for a party that does not fit', async () => {
+    await sellProduct(await createLimitedProduct(1));
+    expect(await server.db.$count(sales)).toBe(0);
+  });
+
   it('accepts one of two concurrent sales of 2 when 3 seats are left', async () => {
     const product = await createLimitedProduct(3);
     const body = await buildSaleBody(server, { productId: product.id });

@@ -1,4 +1,4 @@
-import { and, eq, type Placeholder } from 'drizzle-orm';
+import { and, eq, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { closedSlots } from '../../db/schema/catalog.ts';
 import { publishEvents } from '../../realtime/publish-events.ts';
@@ -8,7 +8,7 @@ export function matchClosedSlot({
   productId,
   date,
   slot,
-}: Record<keyof ProductDeparture, string | Placeholder>) {
+}: Record<keyof ProductDeparture, string | SQLWrapper>) {
   return and(
     eq(closedSlots.productId, productId),
     eq(closedSlots.date, date),

@@ -1,13 +1,13 @@
-import { and, eq, exists, inArray, sql } from 'drizzle-orm';
+import { and, eq, exists, inArray, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
-import { getOnlyRow, memoizeByKey } from '../../db/query-helpers.ts';
-import { closedSlots, type Product } from '../../db/schema/catalog.ts';
+import { getOnlyRow } from '../../db/query-helpers.ts';
+import { closedSlots, type Product, products } from '../../db/schema/catalog.ts';
 import { sales } from '../../db/schema/sales.ts';
 import { type Departure, hasSeatsFor } from '../../domain/availability.ts';
 import { countSeats, type Party } from '../../domain/commission.ts';
 import { SEAT_HOLDING_STATES } from '../../domain/sale-state.ts';
 import { matchClosedSlot } from './close-slot.ts';
-import { lockSlot, lockSlotShared } from './lock-slot.ts';
+import { lockSlot, lockSlotShared, type ProductDeparture } from './lock-slot.ts';
 
 export interface SeatRequest extends Departure {
   product: Pick<Product, 'id' | 'slotCapacity'>;
@@ -24,57 +24,59 @@ export function subtractHeldSeats(slotCapacity: number | null, heldSeatCount: nu
   return slotCapacity === null ? null : Math.max(0, slotCapacity - heldSeatCount);
 }
 
-const DEPARTURE_PLACEHOLDERS = {
-  productId: sql.placeholder('productId'),
-  date: sql.placeholder('date'),
-  slot: sql.placeholder('slot'),
-};
+export interface Occupancy {
+  isClosed: boolean;
+  /** 0 for a departure without a capacity, whose seats are not summed. */
+  heldSeatCount: number;
+}
 
-const getOccupancyQueries = memoizeByKey((tx: Database) => {
-  const selectClosure = () =>
-    tx
-      .select({ slot: closedSlots.slot })
-      .from(closedSlots)
-      .where(matchClosedSlot(DEPARTURE_PLACEHOLDERS));
-  return {
-    closure: selectClosure().prepare('find_closed_slot'),
-    // One round trip, because every other sale of the slot is waiting for its lock.
-    occupancy: tx
-      .select({ isClosed: exists(selectClosure()).mapWith(Boolean), seatCount: heldSeatCountSql })
-      .from(sales)
-      .where(
-        and(
-          eq(sales.productId, DEPARTURE_PLACEHOLDERS.productId),
-          eq(sales.date, DEPARTURE_PLACEHOLDERS.date),
-          eq(sales.slot, DEPARTURE_PLACEHOLDERS.slot),
-          holdsSeatsSql,
-          sql`${sales.id} is distinct from ${sql.placeholder('excludedSaleId')}`,
-        ),
-      )
-      .prepare('read_slot_occupancy'),
-  };
-});
+type OccupancyKey = keyof ProductDeparture | 'slotCapacity' | 'excludedSaleId';
 
-/** Locks the slot, so that the result stays true until `tx` ends. */
-export async function countFreeSeats(tx: Database, request: SeatRequest) {
-  const { product, date, slot, excludedSaleId = null } = request;
+/**
+ * The fields of an `Occupancy`. Read them in a statement after `lockSeats`: a statement that waits
+ * for the lock itself would not see the sale that held it.
+ */
+export function buildOccupancyFields(tx: Database, keys: Record<OccupancyKey, SQLWrapper>) {
+  const heldSeats = tx
+    .select({ seatCount: heldSeatCountSql })
+    .from(sales)
+    .where(
+      and(
+        sql`${keys.slotCapacity}::int is not null`,
+        eq(sales.productId, keys.productId),
+        eq(sales.date, keys.date),
+        eq(sales.slot, keys.slot),
+        holdsSeatsSql,
+        sql`${sales.id} is distinct from ${keys.excludedSaleId}`,
+      ),
+    );
+  const closure = tx.select().from(closedSlots).where(matchClosedSlot(keys));
+  return { isClosed: exists(closure).mapWith(Boolean), heldSeatCount: sql<number>`${heldSeats}` };
+}
+
+/** Keeps the departure's `Occupancy` true until `tx` ends. */
+export function lockSeats(tx: Database, { product, date, slot }: SeatRequest): Promise<void> {
   const departure = { productId: product.id, date, slot };
-  const queries = getOccupancyQueries(tx);
-  if (product.slotCapacity === null) {
-    await lockSlotShared(tx, departure);
-    const closures = await queries.closure.execute(departure);
-    return { isClosed: closures.length > 0, remainingSeatCount: null };
-  }
+  return product.slotCapacity === null ? lockSlotShared(tx, departure) : lockSlot(tx, departure);
+}
 
-  await lockSlot(tx, departure);
-  const { isClosed, seatCount } = getOnlyRow(
-    await queries.occupancy.execute({ excludedSaleId, ...departure }),
-  );
-  return { isClosed, remainingSeatCount: subtractHeldSeats(product.slotCapacity, seatCount) };
+/** Call `lockSeats` first. */
+export async function readOccupancy(tx: Database, request: SeatRequest): Promise<Occupancy> {
+  const { product, date, slot, excludedSaleId = null } = request;
+  const fields = buildOccupancyFields(tx, {
+    productId: products.id,
+    date: sql.param(date),
+    slot: sql.param(slot),
+    slotCapacity: sql.param(product.slotCapacity),
+    excludedSaleId: sql.param(excludedSaleId),
+  });
+  return getOnlyRow(await tx.select(fields).from(products).where(eq(products.id, product.id)));
 }
 
 /** Checks the capacity and closures only, not the schedule. Locks the slot until `tx` ends. */
 export async function hasFreeSeats(tx: Database, request: SeatRequest): Promise<boolean> {
-  const { isClosed, remainingSeatCount } = await countFreeSeats(tx, request);
+  await lockSeats(tx, request);
+  const { isClosed, heldSeatCount } = await readOccupancy(tx, request);
+  const remainingSeatCount = subtractHeldSeats(request.product.slotCapacity, heldSeatCount);
   return !isClosed && hasSeatsFor(remainingSeatCount, countSeats(request.party));
 }

@@ -9,7 +9,13 @@ import {
 } from '../../domain/availability.ts';
 import { countSeats } from '../../domain/commission.ts';
 import { createConflictError, createValidationError } from '../../errors.ts';
-import { countFreeSeats, type SeatRequest } from './count-free-seats.ts';
+import {
+  lockSeats,
+  type Occupancy,
+  readOccupancy,
+  type SeatRequest,
+  subtractHeldSeats,
+} from './count-free-seats.ts';
 
 const REFUSALS = {
   date_past: { path: 'date', message: 'must not be before today in Cancún' },
@@ -25,21 +31,19 @@ function createRefusalError(code: keyof typeof REFUSALS) {
   return createValidationError({ ...REFUSALS[code], code });
 }
 
-/**
- * Throws unless `party` can be booked on the departure. The seats stay free until `tx` ends,
- * so the caller must insert or move the sale in the same transaction.
- */
-export async function reserveSeats(
-  tx: Database,
-  request: SeatRequest & { product: Schedule & Pick<Product, 'tags'>; now: Date },
-): Promise<void> {
+type ReservationRequest = SeatRequest & { product: Schedule & Pick<Product, 'tags'>; now: Date };
+
+/** Throws unless the product's schedule and age limit allow `request`. */
+export function assertBookable(request: ReservationRequest): void {
   const { product, party, now } = request;
   const violation = findScheduleViolation(product, request, now);
   if (violation) throw createRefusalError(violation);
   if (party.children > 0 && isAdultsOnly(product)) throw createRefusalError('adults_only');
+}
 
-  const { isClosed, remainingSeatCount } = await countFreeSeats(tx, request);
-  if (isClosed) throw createRefusalError('slot_closed');
+export function assertFreeSeats({ product, party }: SeatRequest, occupancy: Occupancy): void {
+  if (occupancy.isClosed) throw createRefusalError('slot_closed');
+  const remainingSeatCount = subtractHeldSeats(product.slotCapacity, occupancy.heldSeatCount);
   if (!hasSeatsFor(remainingSeatCount, countSeats(party))) {
     throw createConflictError(
       'not_enough_seats',
@@ -47,4 +51,14 @@ export async function reserveSeats(
       { remainingSeatCount },
     );
   }
+}
+
+/**
+ * Throws unless `party` can be booked on the departure. The seats stay free until `tx` ends,
+ * so the caller must move the sale in the same transaction.
+ */
+export async function reserveSeats(tx: Database, request: ReservationRequest): Promise<void> {
+  assertBookable(request);
+  await lockSeats(tx, request);
+  assertFreeSeats(request, await readOccupancy(tx, request));
 }

@@ -15,7 +15,8 @@ import {
   buildAccountExistsCondition,
   createDeletedAccountError,
 } from '../accounts/assert-account-exists.ts';
-import { reserveSeats } from '../catalog/reserve-seats.ts';
+import { buildOccupancyFields, lockSeats } from '../catalog/count-free-seats.ts';
+import { assertBookable, assertFreeSeats } from '../catalog/reserve-seats.ts';
 import { linkSaleToLead } from '../leads/link-sale.ts';
 import { buildSharesInsert } from '../payouts/build-shares-insert.ts';
 import { createSoloSplit, lockSplit } from '../teams/lock-split.ts';
@@ -47,7 +48,10 @@ const INITIAL_COLUMNS = {
   checkedInAt: null,
 } as const;
 
-/** Inserts a `Sale`, its shares and its first event, and checks its seller, in one round trip. */
+/**
+ * Inserts a `Sale`, its shares and its first event, and reads its seller and the seats that other
+ * sales hold. It is one round trip because every other sale of the slot waits for its lock.
+ */
 const getInsertQuery = memoizeByKey((tx: Database) => {
   const placeholders = Object.fromEntries(
     Object.keys(getTableColumns(sales)).map((name) => [name, sql.placeholder(name)]),
@@ -62,7 +66,14 @@ const getInsertQuery = memoizeByKey((tx: Database) => {
     .with(newSale, newShares)
     .insert(saleEvents)
     .values({ saleId: placeholders.id, type: 'created', createdAt: placeholders.createdAt })
-    .returning({ hasSeller: buildAccountExistsCondition(placeholders.sellerId) })
+    .returning({
+      hasSeller: buildAccountExistsCondition(placeholders.sellerId),
+      ...buildOccupancyFields(tx, {
+        ...placeholders,
+        slotCapacity: sql.placeholder('slotCapacity'),
+        excludedSaleId: placeholders.id,
+      }),
+    })
     .prepare('insert_sale');
 });
 
@@ -121,7 +132,9 @@ export async function insertSale(tx: Database, draft: SaleDraft) {
   const { teamId, splits } = draft.isTeamMember
     ? await lockSplit(tx, seller.id)
     : createSoloSplit(seller.id);
-  await reserveSeats(tx, { product, date: input.date, slot: input.slot, party: input, now });
+  const seatRequest = { product, date: input.date, slot: input.slot, party: input, now };
+  assertBookable(seatRequest);
+  await lockSeats(tx, seatRequest);
 
   const sale = buildSale(draft, teamId);
   const shares = splitCommission(sale.commissionMxn, splits, seller.id);
@@ -131,9 +144,15 @@ export async function insertSale(tx: Database, draft: SaleDraft) {
   if (sale.leadId) {
     await linkSaleToLead(tx, { leadId: sale.leadId, sellerId: seller.id, saleId: sale.id, now });
   }
-  const values = { sharesJson: JSON.stringify(shares), ...sale };
-  const { hasSeller } = getOnlyRow(await getInsertQuery(tx).execute(values));
-  if (!hasSeller) throw createDeletedAccountError();
+  const values = {
+    sharesJson: JSON.stringify(shares),
+    slotCapacity: product.slotCapacity,
+    ...sale,
+  };
+  const result = getOnlyRow(await getInsertQuery(tx).execute(values));
+  // Either error rolls the insert back.
+  if (!result.hasSeller) throw createDeletedAccountError();
+  assertFreeSeats(seatRequest, result);
   // A solo seller learns of the sale from the response; NOTIFY would serialize the commits.
   if (shares.length > 1) await publishSaleUpdate(tx, sale.id);
   return { sale, share };
