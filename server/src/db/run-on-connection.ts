@@ -11,12 +11,12 @@ const getClientDatabase = memoizeByKey((client: pg.PoolClient) =>
 /** Runs `action` on one pooled connection. Its `db` is the same object whenever that is reused. */
 export async function runOnConnection<Result>(
   pool: pg.Pool,
-  action: (db: Database) => Promise<Result>,
+  action: (db: Database, client: pg.PoolClient) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
   let isBroken = false;
   try {
-    return await action(getClientDatabase(client));
+    return await action(getClientDatabase(client), client);
   } catch (error) {
     // After a statement that got no answer, the connection may still be inside its transaction.
     isBroken = error instanceof DrizzleQueryError && !(error.cause instanceof pg.DatabaseError);

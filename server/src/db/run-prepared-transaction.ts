@@ -11,5 +11,17 @@ export function runPreparedTransaction<Result>(
   pool: pg.Pool,
   action: (tx: Database) => Promise<Result>,
 ): Promise<Result> {
-  return runOnConnection(pool, (db) => db.transaction(() => action(db)));
+  return runOnConnection(pool, async (tx, client) => {
+    try {
+      // Drizzle would build these two statements again for each transaction.
+      await client.query('begin');
+      const result = await action(tx);
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      // A failure here is a DrizzleQueryError, for which `runOnConnection` discards the connection.
+      await tx.execute('rollback');
+      throw error;
+    }
+  });
 }

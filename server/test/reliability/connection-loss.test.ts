@@ -5,6 +5,7 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { connectDatabase } from '../../src/db/connection.ts';
+import { runPreparedTransaction } from '../../src/db/run-prepared-transaction.ts';
 import { startJobRunner } from '../../src/jobs/start-job-runner.ts';
 import {
   attachRealtimeServer,
@@ -84,20 +85,25 @@ describe('the pool', () => {
     expect(rows).toEqual([{ setting: '1min' }]);
   });
 
-  it('frees the slot of a connection that is lost before BEGIN', async () => {
-    const database = connectPool();
-    database.pool.once('acquire', (client) => void client.end());
-    await expect(database.db.transaction(async () => undefined)).rejects.toThrow('begin');
-    expect(database.pool.totalCount).toBe(0);
-    await database.pool.end();
-  });
+  describe.each([
+    ['db.transaction', ({ db }, action) => db.transaction(action)],
+    ['runPreparedTransaction', ({ pool }, action) => runPreparedTransaction(pool, action)],
+  ])('in %s', (_name, runTransaction) => {
+    it('frees the slot of a connection that is lost before BEGIN', async () => {
+      const database = connectPool();
+      database.pool.once('acquire', (client) => void client.end());
+      await expect(runTransaction(database, async () => undefined)).rejects.toThrow('Failed query');
+      expect(database.pool.totalCount).toBe(0);
+      await database.pool.end();
+    });
 
-  it('never reuses a connection whose transaction timed out', async () => {
-    const database = connectPool({ query_timeout: '500' });
-    const transaction = database.db.transaction((tx) => tx.execute(sql`select pg_sleep(3)`));
-    await expect(transaction).rejects.toThrow();
-    expect(database.pool.totalCount).toBe(0);
-    await database.pool.end();
+    it('never reuses a connection whose transaction timed out', async () => {
+      const database = connectPool({ query_timeout: '500' });
+      const transaction = runTransaction(database, (tx) => tx.execute(sql`select pg_sleep(3)`));
+      await expect(transaction).rejects.toThrow();
+      expect(database.pool.totalCount).toBe(0);
+      await database.pool.end();
+    });
   });
 });
 
