@@ -3,7 +3,7 @@ import spanishNames from 'i18n-iso-countries/langs/es.json';
 import { type CountryCode, getCountries, getCountryCallingCode } from 'libphonenumber-js';
 import type { Locale, Localized } from '@domain/locale';
 import { FREQUENT_COUNTRIES } from '@domain/phone-input';
-import { normalizeSearchText, splitSearchTerms } from '@domain/text';
+import { containsTerms, normalizeSearchText, splitSearchTerms } from '@domain/text';
 
 export interface Country {
   code: CountryCode;
@@ -42,9 +42,7 @@ export function searchCountries(query: string, locale: Locale): Country[] {
       const searchText = normalizeSearchText(
         [code, callingCode, ...listNames(code, 'es'), ...listNames(code, 'en')].join(' '),
       );
-      return name && terms.every((term) => searchText.includes(term))
-        ? [{ code, name, callingCode }]
-        : [];
+      return name && containsTerms(searchText, terms) ? [{ code, name, callingCode }] : [];
     })
     .sort(
       (left, right) =>

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { SaleState } from '@domain/sale-state';
 import { normalizeSaleSearchText } from '@domain/sale-search';
-import { splitSearchTerms } from '@domain/text';
+import { containsTerms, splitSearchTerms } from '@domain/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { type SaleScope, type SaleSummary, useSales } from '@/store/api/sales';
 
@@ -9,7 +9,7 @@ function searchSales(sales: SaleSummary[], searchText: string): SaleSummary[] {
   const terms = splitSearchTerms(normalizeSaleSearchText(searchText));
   return sales.filter(({ code, customerName }) => {
     const saleText = normalizeSaleSearchText(`${code} ${customerName ?? ''}`);
-    return terms.every((term) => saleText.includes(term));
+    return containsTerms(saleText, terms);
   });
 }
 

@@ -1,7 +1,7 @@
 import { calculateCommission, type Pricing } from './commission.ts';
 import type { PartnerType } from './partner.ts';
 import type { ProductCategory, TravellerTag } from './product.ts';
-import { splitSearchTerms } from './text.ts';
+import { containsTerms, splitSearchTerms } from './text.ts';
 
 export const PRODUCT_SORTS = ['recommended', 'commission', 'price_asc', 'price_desc'] as const;
 export type ProductSort = (typeof PRODUCT_SORTS)[number];
@@ -58,10 +58,6 @@ function matchesDuration(product: FilterableProduct, durations: readonly Duratio
 
 function suitsPartner(product: FilterableProduct, { partnerType }: ProductCriteria): boolean {
   return !!partnerType && product.partnerTypes.includes(partnerType);
-}
-
-function containsTerms(text: string, terms: readonly string[]): boolean {
-  return terms.every((term) => text.includes(term));
 }
 
 /** A lower rank comes first. */

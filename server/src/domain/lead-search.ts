@@ -1,5 +1,5 @@
 import { normalizePhoneInput } from './phone.ts';
-import { normalizeSearchText, splitSearchTerms } from './text.ts';
+import { containsTerms, normalizeSearchText, splitSearchTerms } from './text.ts';
 
 interface SearchableLead {
   name: string;
@@ -21,8 +21,5 @@ export function normalizeLeadQuery(query: string): string {
 /** The in-memory equivalent of the server's SQL search, for the app's cached leads. */
 export function searchLeads<Lead extends SearchableLead>(leads: Lead[], query: string): Lead[] {
   const terms = splitSearchTerms(normalizeLeadQuery(query));
-  return leads.filter((lead) => {
-    const searchText = buildLeadSearchText(lead);
-    return terms.every((term) => searchText.includes(term));
-  });
+  return leads.filter((lead) => containsTerms(buildLeadSearchText(lead), terms));
 }

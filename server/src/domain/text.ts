@@ -33,6 +33,11 @@ export function splitSearchTerms(query: string): string[] {
   return normalizeSearchText(query).split(' ').filter(Boolean);
 }
 
+/** `text` comes from `normalizeSearchText`, and `terms` from `splitSearchTerms`. */
+export function containsTerms(text: string, terms: readonly string[]): boolean {
+  return terms.every((term) => text.includes(term));
+}
+
 export function getFirstName(fullName: string): string {
   return fullName.split(' ')[0] ?? fullName;
 }
